@@ -1,0 +1,14 @@
+const { transformSync } = require('esbuild');
+
+module.exports = {
+  process(source, filePath) {
+    return transformSync(source, {
+      loader: filePath.endsWith('.ts') ? 'ts' : 'js',
+      format: 'cjs',
+      target: 'node20',
+      supported: { 'dynamic-import': false },
+      sourcefile: filePath,
+      sourcemap: 'both',
+    });
+  },
+};
