@@ -44,3 +44,16 @@ export const UNSENT_UPLOAD_LIFETIME_DAYS = 7;
 
 export const MAX_ATTEMPT_COUNT = 5;
 export const FIRST_RETRY_WAIT_MS = 2_000;
+
+export const RATE_LIMIT_WINDOW_MS = 5 * 60 * 1000;
+/** Attempts per window. The first three are counted per member. */
+export const RATE_LIMITS = {
+  send: 300,
+  upload: 600,
+  report: 20,
+  wrongCodeByInstallation: 10,
+  wrongCodeByAddress: 500,
+} as const;
+
+/** Deleting an account requires that the password was entered this recently. */
+export const RECENT_SIGN_IN_MS = 5 * 60 * 1000;
