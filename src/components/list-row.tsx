@@ -19,6 +19,8 @@ import { IconTile, type TileColor } from './icon-tile';
 
 export interface ListRowProps {
   title: string;
+  /** A small mark that follows the title. */
+  titleAccessory?: ReactNode;
   subtitle?: string;
   /** Short secondary text at the end of the row. */
   value?: string;
@@ -102,14 +104,17 @@ function ListRowContent(props: ListRowProps): ReactNode {
         </View>
       )}
       <View style={styles.text}>
-        <AppText
-          variant={props.emphasized ? 'headline' : 'body'}
-          color={titleColor}
-          numberOfLines={numberOfLines}
-          style={[dimmedStyle, props.titleStyle]}
-        >
-          {props.title}
-        </AppText>
+        <View style={styles.titleLine}>
+          <AppText
+            variant={props.emphasized ? 'headline' : 'body'}
+            color={titleColor}
+            numberOfLines={numberOfLines}
+            style={[styles.title, dimmedStyle, props.titleStyle]}
+          >
+            {props.title}
+          </AppText>
+          {props.titleAccessory}
+        </View>
         {props.subtitle ? (
           <AppText variant="footnote" color="textSecondary" numberOfLines={numberOfLines}>
             {props.subtitle}
@@ -141,6 +146,8 @@ const styles = StyleSheet.create({
     paddingVertical: 9,
   },
   text: { flex: 1 },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  title: { flexShrink: 1 },
   value: { maxWidth: '45%' },
   actions: { flexDirection: 'row', alignItems: 'center', paddingEnd: SPACING.xs },
   disabled: { opacity: DISABLED_OPACITY },
