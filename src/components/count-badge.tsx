@@ -7,15 +7,15 @@ import { useColorTokens } from '@/hooks/use-color-tokens';
 
 import { AppText } from './app-text';
 
-const MAX_DISPLAYED_COUNT = 99;
-
 interface CountBadgeProps {
   count: number;
+  /** A higher count shows as this number and a plus sign. */
+  maxCount?: number;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Renders nothing for a count of 0. */
-export function CountBadge({ count, style }: CountBadgeProps): ReactNode {
+export function CountBadge({ count, maxCount = 99, style }: CountBadgeProps): ReactNode {
   const colors = useColorTokens();
   if (count <= 0) return null;
   return (
@@ -26,7 +26,7 @@ export function CountBadge({ count, style }: CountBadgeProps): ReactNode {
         tabular
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       >
-        {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
+        {count > maxCount ? `${maxCount}+` : count}
       </AppText>
     </View>
   );

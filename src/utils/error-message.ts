@@ -1,0 +1,19 @@
+import { FirebaseError } from 'firebase/app';
+
+import { Refusal } from '@domain/refusals';
+
+import { ConnectionError } from '@/services/connection-error';
+
+/** Text for the member. An exception's own message is shown only if it is a Refusal. */
+export function getErrorMessage(error: unknown): string {
+  if (error instanceof Refusal) {
+    return error.message;
+  }
+  if (error instanceof ConnectionError) {
+    return 'You’re offline. Check your connection and try again.';
+  }
+  if (error instanceof FirebaseError) {
+    return 'Couldn’t reach Briefcast. Check your connection and try again.';
+  }
+  return 'Something went wrong. Try again.';
+}
