@@ -11,10 +11,6 @@ const EXTERNAL_DEPENDENCIES = {
   'firebase-functions': packageJson.dependencies['firebase-functions'],
 };
 
-// Bundled CommonJS dependencies call `require` for Node's built-in modules.
-const REQUIRE_BANNER = `import { createRequire as createBundleRequire } from 'node:module';
-const require = createBundleRequire(import.meta.url);`;
-
 /** Writes the bundle's package.json and returns the esbuild options that produce its code. */
 export async function prepareFunctionsBundle(
   entryPoint: string,
@@ -23,7 +19,6 @@ export async function prepareFunctionsBundle(
   const manifest = {
     name: 'briefcast-functions',
     private: true,
-    type: 'module',
     main: 'index.js',
     dependencies: EXTERNAL_DEPENDENCIES,
   };
@@ -37,11 +32,9 @@ export async function prepareFunctionsBundle(
     bundle: true,
     platform: 'node',
     target: 'node20',
-    format: 'esm',
-    // Each `import()` becomes a chunk that a cold start does not parse.
-    splitting: true,
+    // A module behind `import()` is bundled too, but does not run until it is first imported.
+    format: 'cjs',
     external: Object.keys(EXTERNAL_DEPENDENCIES),
-    banner: { js: REQUIRE_BANNER },
     metafile: true,
     logLevel: 'warning',
   };

@@ -1,6 +1,5 @@
 import { getEmulatorVariables, readDevAddresses } from '../../../dev/addresses';
-import { runFileCleanups } from '../cleanup';
+import { installCleanupHooks } from '../cleanup';
 
 Object.assign(process.env, getEmulatorVariables(readDevAddresses()));
-
-afterAll(runFileCleanups);
+installCleanupHooks();
