@@ -1,0 +1,97 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { SCREEN_MARGIN, SPACING } from '@/constants/layout';
+import { useColorTokens } from '@/hooks/use-color-tokens';
+import type { LiveList } from '@/hooks/use-live-list';
+import { getErrorMessage } from '@/utils/error-message';
+
+import { ErrorState } from './error-state';
+import { ListCell } from './list-section';
+import { SkeletonRows } from './skeleton-rows';
+
+export type PagedListSource<Item> = Pick<LiveList<Item>, 'items' | 'error' | 'retry'> &
+  Partial<Pick<LiveList<Item>, 'loadMore' | 'isLoadingMore'>>;
+
+interface PagedListProps<Item> {
+  list: PagedListSource<Item>;
+  /** The list's accessible name. */
+  label: string;
+  getKey(item: Item): string;
+  renderRow(item: Item): ReactNode;
+  /** `member` and `text` rows share one card; the other layouts draw their own. */
+  layout: 'member' | 'text' | 'conversation' | 'video';
+  errorTitle: string;
+  emptyState: ReactElement;
+  header?: ReactNode;
+  /** Space below the last row for the home indicator. */
+  bottomInset?: number;
+}
+
+/** A live list with its loading, empty and error states. It loads the next page on scroll. */
+export function PagedList<Item>(props: PagedListProps<Item>): ReactNode {
+  const { list, getKey, renderRow, layout, header, bottomInset = 0 } = props;
+  const colors = useColorTokens();
+  const items = list.items ?? [];
+  const isGrouped = layout === 'member' || layout === 'text';
+
+  function renderPlaceholder(): ReactElement {
+    if (list.items) {
+      return props.emptyState;
+    }
+    return list.error ? (
+      <ErrorState
+        title={props.errorTitle}
+        message={getErrorMessage(list.error)}
+        onRetry={list.retry}
+      />
+    ) : (
+      <SkeletonRows layout={layout} />
+    );
+  }
+
+  return (
+    <FlashList
+      aria-label={props.label}
+      data={items}
+      keyExtractor={getKey}
+      renderItem={({ item, index }) =>
+        isGrouped ? (
+          <ListCell isFirst={index === 0} isLast={index === items.length - 1}>
+            {renderRow(item)}
+          </ListCell>
+        ) : (
+          <View style={styles.card}>{renderRow(item)}</View>
+        )
+      }
+      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+      ListEmptyComponent={<View style={styles.placeholder}>{renderPlaceholder()}</View>}
+      ListFooterComponent={
+        list.isLoadingMore ? (
+          <ActivityIndicator
+            aria-label="Loading more"
+            color={colors.textSecondary}
+            style={styles.spinner}
+          />
+        ) : null
+      }
+      onEndReached={list.loadMore}
+      // A row that moves to the top, or a new search result, would otherwise be out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{
+        paddingHorizontal: SCREEN_MARGIN,
+        paddingBottom: bottomInset + SPACING.lg,
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md, paddingBottom: SPACING.md },
+  card: { paddingBottom: SPACING.sm },
+  placeholder: { minHeight: 400 },
+  spinner: { padding: SPACING.lg },
+});
