@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { doc } from 'firebase/firestore';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 
@@ -31,7 +32,14 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
   const services = useServices();
   const queryClient = useQueryClient();
   const [account, setAccount] = useState<AccountState>({ status: 'starting' });
-  useEffect(() => watchAccount(services, queryClient, setAccount), [services, queryClient]);
+  useEffect(
+    () =>
+      watchAccount(services, queryClient, (state) => {
+        setAccount(state);
+        hideSplashScreen();
+      }),
+    [services, queryClient],
+  );
 
   const accountSession = account.status === 'signedIn' ? account.accountSession : null;
   const {
