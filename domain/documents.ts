@@ -34,6 +34,8 @@ export interface Account {
   notify_videos: boolean;
   notify_messages: boolean;
   blocked_member_ids: string[];
+  /** If true, an organization's admin cannot reactivate the member. */
+  deactivated_by_operator?: boolean;
 }
 
 /** `organizations/{id}` */

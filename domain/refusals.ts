@@ -10,6 +10,12 @@ export const REFUSAL_MESSAGES = {
 
   inviteNotValid: 'Invite not valid',
   noInvitesLeft: 'You have no invites left. Revoke an open invite to create another.',
+  inviteAlreadyUsed: 'This invite has already been used.',
+  memberUnavailable: 'This member is no longer on Briefcast.',
+  memberDeactivated: 'Reactivate this member first.',
+  messageUnavailable: 'This message is no longer available.',
+  deactivatedByOperator:
+    'Briefcast deactivated this member, so only Briefcast can reactivate them.',
   lastAdmin: 'You’re the only admin. Make another member an admin first.',
 
   videoTooLong: 'Video exceeds 45 seconds',

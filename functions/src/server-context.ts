@@ -16,3 +16,6 @@ export interface ServerContext {
   shareBaseUrl: string;
   getTimeMs(): number;
 }
+
+/** The part of the context that the operator commands also have. */
+export type DatabaseContext = Pick<ServerContext, 'firestore' | 'collections' | 'getTimeMs'>;

@@ -1,3 +1,5 @@
+import type { DocumentReference } from 'firebase-admin/firestore';
+
 import type { Account } from '@domain/documents';
 import type { PushPayload, PushRegistration } from '@domain/push';
 
@@ -13,4 +15,16 @@ export function getPushRegistration(
   }
   const isEnabled = target.type === 'video' ? account.notify_videos : account.notify_messages;
   return isEnabled ? { token: account.push_token, platform: account.push_platform } : null;
+}
+
+/** Leaves the account unchanged if another device has registered since `token`. */
+export function removePushToken(
+  accountReference: DocumentReference<Account, Account>,
+  token: string,
+): Promise<void> {
+  return accountReference.firestore.runTransaction(async (transaction) => {
+    if ((await transaction.get(accountReference)).data()?.push_token === token) {
+      transaction.update(accountReference, NO_PUSH_REGISTRATION);
+    }
+  });
 }

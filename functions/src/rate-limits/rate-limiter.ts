@@ -45,9 +45,9 @@ export async function getAttemptCount({ reference }: RateLimitCounter): Promise<
 }
 
 /** An increment outside a transaction, so that concurrent attempts never abort each other. */
-export async function recordAttempts(counter: RateLimitCounter, count = 1): Promise<void> {
+export async function recordAttempt(counter: RateLimitCounter): Promise<void> {
   await counter.reference.set(
-    { count: FieldValue.increment(count), expires_at: Timestamp.fromMillis(counter.windowEndMs) },
+    { count: FieldValue.increment(1), expires_at: Timestamp.fromMillis(counter.windowEndMs) },
     { merge: true },
   );
 }
@@ -60,7 +60,7 @@ export async function enforceRateLimit(
 ): Promise<void> {
   const counter = getRateLimitCounter(context, name, memberId);
   // Reading after the write keeps a burst of concurrent attempts within the limit.
-  await recordAttempts(counter);
+  await recordAttempt(counter);
   if ((await getAttemptCount(counter)) > counter.limit) {
     throw createRefusal('rateLimited');
   }

@@ -1,0 +1,83 @@
+import { getConversationId, getDeliveryId } from '@domain/ids';
+import { createRefusal } from '@domain/refusals';
+import type { ReportSubject } from '@domain/reports';
+
+import type { Collections } from '../collections';
+import type { ReportedContent } from './reports';
+
+function joinLines(...lines: (string | null)[]): string {
+  return lines.filter(Boolean).join('\n');
+}
+
+async function readMember({ members }: Collections, memberId: string): Promise<ReportedContent> {
+  const member = (await members.doc(memberId).get()).data();
+  if (!member) {
+    throw createRefusal('memberUnavailable');
+  }
+  return {
+    author_id: member.id,
+    video_id: member.profile_video_id,
+    subject_text: joinLines(member.display_name, member.title, member.organization, member.bio),
+  };
+}
+
+async function readVideo(
+  collections: Collections,
+  reporterId: string,
+  videoId: string,
+): Promise<ReportedContent> {
+  const video = (await collections.videos.doc(videoId).get()).data();
+  if (video?.status !== 'ready') {
+    throw createRefusal('videoUnavailable');
+  }
+  const [delivery, owner, attachments] = await Promise.all([
+    collections.deliveries.doc(getDeliveryId(videoId, reporterId)).get(),
+    collections.members.doc(video.owner_id).get(),
+    collections.getAttachments(videoId).orderBy('position').get(),
+  ]);
+  if (!delivery.exists && owner.data()?.profile_video_id !== videoId) {
+    throw createRefusal('videoUnavailable');
+  }
+  const attachmentLines = attachments.docs
+    .map((snapshot) => snapshot.data())
+    .map((attachment) => (attachment.type === 'link' ? attachment.url : attachment.file_name));
+  return {
+    author_id: video.owner_id,
+    video_id: videoId,
+    subject_text: joinLines(video.title, video.body, ...attachmentLines),
+  };
+}
+
+async function readMessage(
+  collections: Collections,
+  conversationId: string,
+  messageId: string,
+): Promise<ReportedContent> {
+  const message = (await collections.getMessages(conversationId).doc(messageId).get()).data();
+  if (!message) {
+    throw createRefusal('messageUnavailable');
+  }
+  return {
+    author_id: message.sender_id,
+    video_id: message.video_id,
+    subject_text: message.text ?? '',
+  };
+}
+
+/** Throws a Refusal if `subject` does not exist or the reporter cannot see it. */
+export function readReportedContent(
+  collections: Collections,
+  reporterId: string,
+  subject: ReportSubject,
+): Promise<ReportedContent> {
+  switch (subject.type) {
+    case 'member':
+      return readMember(collections, subject.memberId);
+    case 'video':
+      return readVideo(collections, reporterId, subject.videoId);
+    case 'message': {
+      const conversationId = getConversationId(reporterId, subject.senderId);
+      return readMessage(collections, conversationId, subject.messageId);
+    }
+  }
+}
