@@ -24,13 +24,21 @@ export const REFUSAL_MESSAGES = {
   videoAudioOnly: 'This file has sound but no video.',
   videoUnreadable: 'This file isn’t a video that Briefcast can read. Use an MP4 or MOV file.',
   videoCodecUnsupported: 'This video’s format isn’t supported. Use H.264 or HEVC.',
+  audioCodecUnsupported: 'This video’s sound format isn’t supported. Use AAC.',
+  videoEditUnsupported:
+    'This video still holds footage that was cut from it. Trim or export it again, then send it.',
+  thumbnailUnreadable: 'This video’s preview picture can’t be read. Record it again.',
   videoNotReady: 'This video hasn’t finished uploading.',
   videoUnavailable: 'This video is no longer available',
   videoNotOwned: 'You can only send your own videos.',
   profileVideoNotSendable: 'A profile video can be shared by link, but not sent.',
+  shareLinkRevoked: 'This link has been revoked. Create a new one.',
   uploadIncomplete: 'The upload didn’t finish. Try again.',
   uploadExpired: 'The upload has expired. Try again.',
   sendCancelled: 'This send was cancelled.',
+  cancelNeedsConnection: 'This may already have been sent. Go online to cancel or edit it.',
+  localFileMissing: 'A file is no longer on this phone. Remove it or record again.',
+  deviceWriteFailed: 'Couldn’t save on this phone. Free up some space, then try again.',
 
   recipientRequired: 'Add a recipient or create a share link.',
   tooManyRecipients: `You can send a video to at most ${MAX_RECIPIENT_COUNT} members.`,
@@ -42,7 +50,7 @@ export const REFUSAL_MESSAGES = {
   linkMalformed: 'This doesn’t look like a web address.',
 } as const;
 
-type FixedReason = keyof typeof REFUSAL_MESSAGES;
+export type FixedReason = keyof typeof REFUSAL_MESSAGES;
 
 export type RefusalReason =
   | FixedReason

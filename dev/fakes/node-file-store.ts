@@ -43,7 +43,12 @@ async function listFiles(directoryUri: string): Promise<FileEntry[]> {
   return files;
 }
 
-async function download(url: string, targetUri: string, signal?: AbortSignal): Promise<void> {
+async function download(
+  url: string,
+  targetUri: string,
+  signal?: AbortSignal,
+  onProgress?: () => void,
+): Promise<void> {
   const response = await new Promise<IncomingMessage>((resolve, reject) => {
     createRequest(url, { signal }, resolve).on('error', reject).end();
   });
@@ -51,7 +56,9 @@ async function download(url: string, targetUri: string, signal?: AbortSignal): P
     response.resume();
     throw new Error(`GET ${url} returned status ${response.statusCode}.`);
   }
-  await pipeline(response, createWriteStream(await prepareTargetPath(targetUri)));
+  const file = createWriteStream(await prepareTargetPath(targetUri));
+  response.on('data', () => onProgress?.());
+  await pipeline(response, file);
 }
 
 function uploadRange(upload: FileRangeUpload): Promise<number> {

@@ -29,7 +29,12 @@ export interface FileStore {
   /** Removes a file or a directory tree. A missing one is not an error. */
   remove(uri: string): Promise<void>;
   /** Rejects on a status other than 2xx. */
-  download(url: string, targetUri: string, signal?: AbortSignal): Promise<void>;
+  download(
+    url: string,
+    targetUri: string,
+    signal?: AbortSignal,
+    onProgress?: () => void,
+  ): Promise<void>;
   /** Sends a byte range with HTTP PUT and resolves with the response status. */
   uploadRange(upload: FileRangeUpload): Promise<number>;
   /** Returns a URI that a player or an image view accepts for the file at `uri`. */

@@ -10,4 +10,6 @@ export interface MediaStore {
   getUrl(key: string): Promise<string>;
   /** Removes a file of a video that has not been sent. */
   delete(key: string): Promise<void>;
+  /** Forgets the URLs that were issued to the signed-in member. */
+  clearUrlCache(): void;
 }

@@ -64,6 +64,7 @@ export interface DraftStore {
     destination: VideoDestination,
     fields: Partial<DraftFields>,
   ): Promise<VideoDraft>;
+  /** Text is stored at any length and checked at Send. A sent or discarded draft is ignored. */
   update(draftId: string, fields: Partial<DraftFields>): Promise<void>;
   /** Discards the upload that had begun. */
   replaceClip(draftId: string, clip: PreparedClip): Promise<void>;
@@ -76,6 +77,7 @@ export interface DraftStore {
   discard(draftId: string): Promise<void>;
 }
 
+/** `failed` is a refusal. A transfer that waits for a connection or a retry has no status. */
 export type TransferStatus =
   | { phase: 'uploading'; fraction: number }
   | { phase: 'processing' }

@@ -11,6 +11,7 @@ export interface MediaCache {
   prefetch(keys: string[]): Promise<void>;
   /** Moves the file at `sourceUri` into the cache. */
   addFile(key: string, sourceUri: string): Promise<void>;
+  listKeys(): string[];
   /** Removes the clip, the thumbnail and the attachments of one video. */
   removeVideo(videoId: string): Promise<void>;
   clear(): Promise<void>;

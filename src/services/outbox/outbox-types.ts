@@ -26,9 +26,13 @@ export interface OutboxItem {
   attempts: number;
   /** Text for the member while `state` is `failed`. */
   failure_message: string | null;
+  /** True once the call that delivers the item may have reached the server. */
+  is_dispatched: boolean;
+  /** Strictly increasing within the outbox. */
   created_at: number;
 }
 
+/** `sent` is emitted just before the item leaves the list. */
 export type OutboxEvent =
   | { type: 'sent'; item: OutboxItem; undeliveredIds: string[]; shareToken: string | null }
   | { type: 'recordsQuarantined'; count: number };
