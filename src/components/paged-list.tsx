@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { SCREEN_MARGIN, SPACING } from '@/constants/layout';
@@ -27,10 +27,14 @@ interface PagedListProps<Item> {
   header?: ReactNode;
   /** Space below the last row for the home indicator. */
   bottomInset?: number;
+  /** Turns on pull to refresh. */
+  onRefresh?(): void;
+  isRefreshing?: boolean;
+  listRef?: Ref<FlashListRef<Item>>;
 }
 
 /** A live list with its loading, empty and error states. It loads the next page on scroll. */
-export function PagedList<Item>(props: PagedListProps<Item>): ReactNode {
+export function PagedList<Item>({ listRef, ...props }: PagedListProps<Item>): ReactNode {
   const { list, getKey, renderRow, layout, header, bottomInset = 0 } = props;
   const colors = useColorTokens();
   const items = list.items ?? [];
@@ -53,6 +57,7 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactNode {
 
   return (
     <FlashList
+      ref={listRef}
       aria-label={props.label}
       data={items}
       keyExtractor={getKey}
@@ -77,6 +82,8 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactNode {
         ) : null
       }
       onEndReached={list.loadMore}
+      onRefresh={props.onRefresh}
+      refreshing={props.isRefreshing}
       // A row that moves to the top, or a new search result, would otherwise be out of view.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
