@@ -1,5 +1,6 @@
 /** The Firestore documents that the app reads. Each `*_at` field is milliseconds since 1970. */
 import type { PushRegistration } from './push';
+import type { FixedReason } from './refusals';
 import type { SearchTerms } from './search-terms';
 import type { Reaction, VideoKind } from './videos';
 
@@ -80,6 +81,12 @@ export interface Video {
   created_at: number;
   /** Null until the video is sent or published as a profile video. */
   sent_at: number | null;
+  /** Null until the video is processed. */
+  codec: 'avc' | 'hevc' | null;
+  /** While `processing`, the time after which another call may process the video. */
+  processing_deadline_at: number | null;
+  /** Why a failed or deleted video cannot be sent. Null after a failure that a retry can mend. */
+  refusal_reason: FixedReason | null;
 }
 
 interface AttachmentBase {

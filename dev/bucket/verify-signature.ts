@@ -26,7 +26,9 @@ export async function hasValidSignature(request: Request): Promise<boolean> {
     service: 's3',
     method: request.method,
     url: url.href,
-    headers: signedHeaders.split(';').map((name) => [name, request.get(name) ?? '']),
+    headers: signedHeaders
+      .split(';')
+      .map((name): [string, string] => [name, request.get(name) ?? '']),
     datetime,
     signQuery: isPresigned,
     allHeaders: true,

@@ -1,9 +1,11 @@
+import { deleteAccount } from '../accounts/delete-account';
 import { checkInvite } from '../invites/check-invite';
 import { createInvite } from '../invites/create-invite';
 import { redeemInvite } from '../invites/redeem-invite';
 import { refreshInvites } from '../invites/refresh-invites';
 import { revokeInvite } from '../invites/revoke-invite';
 import { markConversationRead } from '../messages/mark-conversation-read';
+import { sendMessage } from '../messages/send-message';
 import { createReport } from '../moderation/create-report';
 import { setMemberBlocked } from '../moderation/set-member-blocked';
 import { createOrganizationInvites } from '../organizations/create-organization-invites';
@@ -22,6 +24,8 @@ export const MEMBER_CALLABLES = {
   updateProfile,
   registerPushToken,
   unregisterPushToken,
+  deleteAccount,
+  sendMessage,
   markConversationRead,
   createOrganizationInvites,
   promoteToAdmin,

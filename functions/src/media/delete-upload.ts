@@ -1,0 +1,24 @@
+import { createRefusal } from '@domain/refusals';
+
+import { defineMemberCallable } from '../callable';
+import { discardFiles, getMediaFileRef, removeDiscardedFiles } from './media-files';
+import { parseUploadTarget } from './upload-target';
+
+export const deleteUpload = defineMemberCallable(
+  'deleteUpload',
+  async (context, member, { key }) => {
+    const { videoId } = parseUploadTarget(member, key);
+
+    const discardedFiles = await context.firestore.runTransaction(async (transaction) => {
+      const [videoSnapshot, fileSnapshot] = await Promise.all([
+        transaction.get(context.collections.videos.doc(videoId)),
+        transaction.get(getMediaFileRef(context, key)),
+      ]);
+      const file = fileSnapshot.data();
+      if (!file || file.status === 'discarded') return [];
+      if (videoSnapshot.data()?.sent_at !== null) throw createRefusal('notAllowed');
+      return discardFiles(context, transaction, [file]);
+    });
+    await removeDiscardedFiles(context, discardedFiles);
+  },
+);

@@ -1,0 +1,61 @@
+import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
+import { randomInt } from 'node:crypto';
+
+import type { Delivery, ShareLink, Video } from '@domain/documents';
+import { getDeliveryId } from '@domain/ids';
+import { DAY_MS, SHARE_TOKEN_LENGTH } from '@domain/limits';
+import type { ExpiryDays } from '@domain/share-links';
+
+import type { DatabaseContext } from '../server-context';
+
+const TOKEN_ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789';
+
+function generateToken(): string {
+  const pickCharacter = (): string => TOKEN_ALPHABET.charAt(randomInt(TOKEN_ALPHABET.length));
+  return Array.from({ length: SHARE_TOKEN_LENGTH }, pickCharacter).join('');
+}
+
+export function getExpiryTimeMs(context: DatabaseContext, expiryDays: ExpiryDays): number | null {
+  return expiryDays === null ? null : context.getTimeMs() + expiryDays * DAY_MS;
+}
+
+/** A video has at most one. It may have expired. */
+export async function readUnrevokedLink(
+  { collections }: DatabaseContext,
+  transaction: Transaction,
+  videoId: string,
+): Promise<ShareLink | undefined> {
+  const query = collections.shareLinks
+    .where('video_id', '==', videoId)
+    .where('revoked', '==', false);
+  return (await transaction.get(query.limit(1))).docs[0]?.data();
+}
+
+/** Returns the new link's token. */
+export function writeShareLink(
+  context: DatabaseContext,
+  transaction: Transaction,
+  video: Video,
+  expiryDays: ExpiryDays,
+): string {
+  const token = generateToken();
+  transaction.create(context.collections.shareLinks.doc(token), {
+    token,
+    video_id: video.id,
+    owner_id: video.owner_id,
+    created_at: context.getTimeMs(),
+    expires_at: getExpiryTimeMs(context, expiryDays),
+    revoked: false,
+    view_count: 0,
+  });
+  return token;
+}
+
+/** The Inbox row that shows the link's view count. A profile video has none. */
+export function getSenderDeliveryRef(
+  { collections }: DatabaseContext,
+  video: Video,
+): DocumentReference<Delivery, Delivery> | null {
+  const deliveryId = getDeliveryId(video.id, video.owner_id);
+  return video.kind === 'message' ? collections.deliveries.doc(deliveryId) : null;
+}
