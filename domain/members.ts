@@ -12,6 +12,8 @@ export const newPasswordSchema = z
   .string()
   .min(MIN_PASSWORD_LENGTH, { error: `Use at least ${MIN_PASSWORD_LENGTH} characters.` });
 
+export const currentPasswordSchema = z.string().min(1, { error: 'Enter your password.' });
+
 export const organizationNameSchema = createTextSchema(
   'The organization',
   MAX_TEXT_LENGTHS.organization,

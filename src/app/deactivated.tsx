@@ -1,0 +1,1 @@
+export { DeactivatedScreen as default } from '@/features/onboarding/deactivated-screen';
