@@ -1,8 +1,8 @@
 import type { KeyValueStorage } from '../services';
 
-/** Every storage key of an account's drafts, outbox and media cache has this prefix. */
+/** A storage key with this prefix outlives sign-out and is erased with the account. */
 export function getAccountKeyPrefix(memberId: string): string {
-  return `accounts/${memberId}/`;
+  return `account/${memberId}/`;
 }
 
 export function getRecordKeyPrefix(memberId: string): string {

@@ -62,6 +62,7 @@ const itemSchema: z.ZodType<OutboxItem> = z.object({
     .transform((state) => (state === 'sending' ? 'queued' : state)),
   attempts: z.int(),
   failure_message: z.string().nullable(),
+  failure_reason: z.string().nullable(),
   is_dispatched: z.boolean(),
   created_at: z.number(),
 });

@@ -1,5 +1,3 @@
-import { REFUSAL_MESSAGES } from '@domain/refusals';
-
 import type { AccountContext } from '../account-context';
 import type { DraftUploader } from '../drafts/draft-uploader';
 import { createItemWithdrawal } from './item-withdrawal';
@@ -71,7 +69,7 @@ export function createLocalOutbox(
   async function retry(localId: string): Promise<void> {
     const item = await readItem(context, localId);
     if (item?.state !== 'failed') return;
-    if (item.failure_message !== REFUSAL_MESSAGES.sendCancelled) return scheduler.restart(localId);
+    if (item.failure_reason !== 'sendCancelled') return scheduler.restart(localId);
     const newLocalId = createUuid();
     await updateItem(context, localId, (current) => renewIds(current, newLocalId));
     await scheduler.restart(newLocalId);

@@ -4,7 +4,7 @@ type Listener = (event: OutboxEvent) => void;
 
 export interface OutboxEvents {
   emit(event: OutboxEvent): void;
-  /** Events that occurred while there was no listener are delivered to the next one. */
+  /** Events that occurred while there was no listener are delivered once there is one. */
   subscribe(listener: Listener): () => void;
 }
 
@@ -12,14 +12,17 @@ export function createOutboxEvents(): OutboxEvents {
   const listeners = new Set<Listener>();
   const pendingEvents: OutboxEvent[] = [];
 
+  function emit(event: OutboxEvent): void {
+    if (listeners.size === 0) pendingEvents.push(event);
+    listeners.forEach((listener) => listener(event));
+  }
+
   return {
-    emit(event) {
-      if (listeners.size === 0) pendingEvents.push(event);
-      listeners.forEach((listener) => listener(event));
-    },
+    emit,
     subscribe(listener) {
       listeners.add(listener);
-      pendingEvents.splice(0).forEach((event) => listener(event));
+      // The delay lets every component of the same render subscribe first.
+      queueMicrotask(() => pendingEvents.splice(0).forEach(emit));
       return () => void listeners.delete(listener);
     },
   };

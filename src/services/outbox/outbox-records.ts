@@ -20,6 +20,7 @@ export function createItemRecord(context: AccountContext, payload: OutboxPayload
     state: 'queued',
     attempts: 0,
     failure_message: null,
+    failure_reason: null,
     is_dispatched: false,
     created_at: Math.max(context.clock.getTimeMs(), lastCreatedAt + 1),
   };

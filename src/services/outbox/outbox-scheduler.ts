@@ -78,8 +78,13 @@ export function createOutboxScheduler(
 
     const attempts = item.attempts + 1;
     if (isSend(item) && (isPermanentRefusal(error) || attempts >= MAX_ATTEMPT_COUNT)) {
-      const message = error instanceof Refusal ? error.message : UNREACHABLE_MESSAGE;
-      return setItemFields(localId, { state: 'failed', attempts, failure_message: message });
+      const refusal = error instanceof Refusal ? error : null;
+      return setItemFields(localId, {
+        state: 'failed',
+        attempts,
+        failure_message: refusal?.message ?? UNREACHABLE_MESSAGE,
+        failure_reason: refusal?.reason ?? null,
+      });
     }
     startWait(localId, getRetryWaitMs(Math.min(attempts, MAX_BACKGROUND_BACKOFF_STEP)));
     return setItemFields(localId, { state: 'queued', attempts });
@@ -133,7 +138,12 @@ export function createOutboxScheduler(
     },
     restart(localId) {
       cancelWait(localId);
-      return setItemFields(localId, { state: 'queued', attempts: 0, failure_message: null });
+      return setItemFields(localId, {
+        state: 'queued',
+        attempts: 0,
+        failure_message: null,
+        failure_reason: null,
+      });
     },
   };
 }

@@ -26,6 +26,8 @@ export interface OutboxItem {
   attempts: number;
   /** Text for the member while `state` is `failed`. */
   failure_message: string | null;
+  /** The reason of the Refusal, if one is the cause of the failure. */
+  failure_reason: string | null;
   /** True once the call that delivers the item may have reached the server. */
   is_dispatched: boolean;
   /** Strictly increasing within the outbox. */
