@@ -65,6 +65,7 @@ export function MemberSearchList({
         key={searchText}
         list={list}
         label="Members"
+        offlineDetail="Showing saved members"
         layout="member"
         getKey={(member) => member.id}
         renderRow={renderRow}

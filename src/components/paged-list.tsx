@@ -9,6 +9,8 @@ import { getErrorMessage } from '@/utils/error-message';
 
 import { ErrorState } from './error-state';
 import { ListCell } from './list-section';
+import { OfflineBanner } from './offline-banner';
+import { SectionHeader } from './section-header';
 import { SkeletonRows } from './skeleton-rows';
 
 export type PagedListSource<Item> = Pick<LiveList<Item>, 'items' | 'error' | 'retry'> &
@@ -25,6 +27,10 @@ interface PagedListProps<Item> {
   errorTitle: string;
   emptyState: ReactElement;
   header?: ReactNode;
+  /** A section heading between `header` and the rows. */
+  title?: string;
+  /** Shows the Offline banner above the list, with this text. */
+  offlineDetail?: string;
   /** Space below the last row for the home indicator. */
   bottomInset?: number;
   /** Turns on pull to refresh. */
@@ -35,7 +41,7 @@ interface PagedListProps<Item> {
 
 /** A live list with its loading, empty and error states. It loads the next page on scroll. */
 export function PagedList<Item>({ listRef, ...props }: PagedListProps<Item>): ReactNode {
-  const { list, getKey, renderRow, layout, header, bottomInset = 0 } = props;
+  const { list, getKey, renderRow, layout, header, title, offlineDetail, bottomInset = 0 } = props;
   const colors = useColorTokens();
   const items = list.items ?? [];
   const isGrouped = layout === 'member' || layout === 'text';
@@ -70,7 +76,17 @@ export function PagedList<Item>({ listRef, ...props }: PagedListProps<Item>): Re
           <View style={styles.card}>{renderRow(item)}</View>
         )
       }
-      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+      ListHeaderComponent={
+        <>
+          {offlineDetail !== undefined && (
+            <OfflineBanner detail={offlineDetail} style={styles.banner} />
+          )}
+          {header ? <View style={styles.header}>{header}</View> : null}
+          {title !== undefined && items.length > 0 && (
+            <SectionHeader title={title} style={styles.title} />
+          )}
+        </>
+      }
       ListEmptyComponent={<View style={styles.placeholder}>{renderPlaceholder()}</View>}
       ListFooterComponent={
         list.isLoadingMore ? (
@@ -98,6 +114,8 @@ export function PagedList<Item>({ listRef, ...props }: PagedListProps<Item>): Re
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md, paddingBottom: SPACING.md },
+  banner: { marginBottom: SPACING.md },
+  title: { paddingTop: SPACING.xs },
   card: { paddingBottom: SPACING.sm },
   placeholder: { minHeight: 400 },
   spinner: { padding: SPACING.lg },
