@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { FormScreen } from '@/components/form-screen';
+import { PageHeading } from '@/components/page-heading';
+import { SignOutButton } from '@/components/sign-out-button';
+import { FORM_MARGIN, SPACING } from '@/constants/layout';
+
+import { ProfileFields, SaveProfileButton } from './profile-fields';
+import { useProfileForm } from './use-profile-form';
+
+export function ProfileSetupScreen(): ReactNode {
+  const form = useProfileForm();
+  return (
+    <FormScreen
+      horizontalMargin={FORM_MARGIN}
+      contentStyle={styles.content}
+      footer={<SaveProfileButton form={form} />}
+    >
+      <PageHeading title="Introduce yourself" message="This is what other members see." />
+      <ProfileFields form={form} />
+      <SignOutButton variant="text" size="small" />
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: SPACING.lg },
+});
