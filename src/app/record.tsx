@@ -1,0 +1,1 @@
+export { VideoRecorderScreen as default } from '@/features/recorder/video-recorder-screen';
