@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+
+import { REFUSAL_MESSAGES } from '@domain/refusals';
+
+import { mergeRecipientIds } from './recipient-selection';
+import type { DraftForm } from './use-draft-form';
+
+export interface RecipientSelection {
+  ids: string[];
+  /** Set while the latest change was refused for exceeding the limit. */
+  limitMessage: string | null;
+  add(memberIds: string[]): void;
+  toggle(memberId: string): void;
+  clear(): void;
+}
+
+export function useRecipientSelection(form: DraftForm): RecipientSelection {
+  const {
+    field: { value: ids, onChange },
+  } = useController({ control: form.control, name: 'recipientIds' });
+  const [isLimitExceeded, setIsLimitExceeded] = useState(false);
+
+  function setIds(nextIds: string[] | null): void {
+    setIsLimitExceeded(nextIds === null);
+    if (nextIds) onChange(nextIds);
+  }
+
+  function addIds(memberIds: string[]): void {
+    setIds(mergeRecipientIds(form.getValues('recipientIds'), memberIds));
+  }
+
+  function toggleId(memberId: string): void {
+    if (ids.includes(memberId)) setIds(ids.filter((id) => id !== memberId));
+    else addIds([memberId]);
+  }
+
+  return {
+    ids,
+    limitMessage: isLimitExceeded ? REFUSAL_MESSAGES.tooManyRecipients : null,
+    add: addIds,
+    toggle: toggleId,
+    clear: () => setIds([]),
+  };
+}
