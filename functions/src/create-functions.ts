@@ -1,17 +1,23 @@
 import {
   HttpsError,
   onCall,
+  onRequest,
   type CallableOptions,
   type CallableRequest,
   type HttpsOptions,
 } from 'firebase-functions/https';
+import { onSchedule } from 'firebase-functions/scheduler';
 
 import type { CallableName } from '@domain/callables';
 import { Refusal } from '@domain/refusals';
 
 import type { Caller } from './callable';
 import { CALLABLES } from './callable-registry';
+import { runMaintenance } from './run-maintenance';
 import type { ServerContext } from './server-context';
+import { handleShareRequest } from './share/handle-share-request';
+
+const MAX_TIMEOUT_SECONDS = 540;
 
 export interface DeployOptions {
   /** Instances kept warm for the functions that a member waits on. */
@@ -36,8 +42,10 @@ export function createFunctions(
     sendMessage: { minInstances },
     sendVideo: { minInstances },
     getMediaUrls: { minInstances },
+    // Each call holds a whole file in memory.
+    verifyAttachment: { memory: '1GiB', concurrency: 8 },
     processVideo: { memory: '1GiB', concurrency: 1 },
-    deleteAccount: { timeoutSeconds: 540 },
+    deleteAccount: { timeoutSeconds: MAX_TIMEOUT_SECONDS },
   };
 
   function createCallableFunction(name: CallableName): unknown {
@@ -56,5 +64,14 @@ export function createFunctions(
   }
 
   const names = Object.keys(CALLABLES) as CallableName[];
-  return Object.fromEntries(names.map((name) => [name, createCallableFunction(name)]));
+  return {
+    ...Object.fromEntries(names.map((name) => [name, createCallableFunction(name)])),
+    share: onRequest({ minInstances }, (request, response) =>
+      handleShareRequest(getContext(), request, response),
+    ),
+    runMaintenance: onSchedule(
+      { schedule: 'every 10 minutes', timeoutSeconds: MAX_TIMEOUT_SECONDS },
+      () => runMaintenance(getContext()),
+    ),
+  };
 }
