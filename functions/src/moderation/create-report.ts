@@ -13,7 +13,7 @@ export const createReport = defineMemberCallable(
       return;
     }
     await enforceRateLimit(context, 'report', member.id);
-    const content = await readReportedContent(context.collections, member.id, subject);
+    const content = await readReportedContent(context, member.id, subject);
     if (content.author_id === member.id) {
       throw createRefusal('notAllowed');
     }

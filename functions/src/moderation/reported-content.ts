@@ -1,8 +1,10 @@
-import { getConversationId, getDeliveryId } from '@domain/ids';
+import { getConversationId } from '@domain/ids';
 import { createRefusal } from '@domain/refusals';
 import type { ReportSubject } from '@domain/reports';
 
 import type { Collections } from '../collections';
+import type { ServerContext } from '../server-context';
+import { canViewVideo } from '../videos/view-access';
 import type { ReportedContent } from './reports';
 
 function joinLines(...lines: (string | null)[]): string {
@@ -22,20 +24,17 @@ async function readMember({ members }: Collections, memberId: string): Promise<R
 }
 
 async function readVideo(
-  collections: Collections,
+  context: ServerContext,
   reporterId: string,
   videoId: string,
 ): Promise<ReportedContent> {
-  const video = (await collections.videos.doc(videoId).get()).data();
-  if (video?.status !== 'ready') {
-    throw createRefusal('videoUnavailable');
-  }
-  const [delivery, owner, attachments] = await Promise.all([
-    collections.deliveries.doc(getDeliveryId(videoId, reporterId)).get(),
-    collections.members.doc(video.owner_id).get(),
-    collections.getAttachments(videoId).orderBy('position').get(),
+  const [canView, snapshot, attachments] = await Promise.all([
+    canViewVideo(context, reporterId, videoId),
+    context.collections.videos.doc(videoId).get(),
+    context.collections.getAttachments(videoId).orderBy('position').get(),
   ]);
-  if (!delivery.exists && owner.data()?.profile_video_id !== videoId) {
+  const video = snapshot.data();
+  if (!canView || !video) {
     throw createRefusal('videoUnavailable');
   }
   const attachmentLines = attachments.docs
@@ -66,18 +65,18 @@ async function readMessage(
 
 /** Throws a Refusal if `subject` does not exist or the reporter cannot see it. */
 export function readReportedContent(
-  collections: Collections,
+  context: ServerContext,
   reporterId: string,
   subject: ReportSubject,
 ): Promise<ReportedContent> {
   switch (subject.type) {
     case 'member':
-      return readMember(collections, subject.memberId);
+      return readMember(context.collections, subject.memberId);
     case 'video':
-      return readVideo(collections, reporterId, subject.videoId);
+      return readVideo(context, reporterId, subject.videoId);
     case 'message': {
       const conversationId = getConversationId(reporterId, subject.senderId);
-      return readMessage(collections, conversationId, subject.messageId);
+      return readMessage(context.collections, conversationId, subject.messageId);
     }
   }
 }
