@@ -55,10 +55,13 @@ export function countAttachments(
   return attachments.filter((attachment) => attachment.type === type).length;
 }
 
+export function getDocumentExtension(mime: string | null): string | undefined {
+  return Object.entries(DOCUMENT_MIME_TYPES).find(([, value]) => value === mime)?.[0];
+}
+
 /** "PDF · 2.4 MB". The type is left out while `mime` is unknown. */
 export function formatDocumentDetails(mime: string | null, sizeBytes: number): string {
-  const extension = Object.entries(DOCUMENT_MIME_TYPES).find(([, value]) => value === mime)?.[0];
-  return joinDetails(extension?.toUpperCase(), formatFileSize(sizeBytes));
+  return joinDetails(getDocumentExtension(mime)?.toUpperCase(), formatFileSize(sizeBytes));
 }
 
 export function getLinkHost(url: string): string {

@@ -8,7 +8,7 @@ import Reply from 'lucide-react-native/icons/reply';
 import type { ReactNode } from 'react';
 
 import { useOpenDelivery } from '@/hooks/use-delivery';
-import { useSenderLine } from '@/hooks/use-sender-line';
+import { useSenderLine } from '@/hooks/use-recipient-names';
 import { useUnreadPredicate } from '@/hooks/use-viewed-marks';
 import {
   getVideoIdentity,

@@ -20,6 +20,12 @@ export function formatWatchedCount({ watched_count, recipient_ids }: Delivery): 
   return `Watched by ${watched_count} of ${recipient_ids.length}`;
 }
 
+/** The recipients as one of them sees them: "To you and 6 others". */
+export function formatAudience(delivery: Delivery): string {
+  const otherCount = delivery.recipient_ids.length - 1;
+  return otherCount > 0 ? `To you and ${formatCount(otherCount, 'other')}` : 'To you';
+}
+
 function summarizeSentVideo(delivery: Delivery): DeliverySummary {
   if (delivery.recipient_ids.length > 0) {
     return delivery.watched_count > 0
@@ -42,7 +48,5 @@ export function summarizeDelivery(delivery: Delivery, isInReplyList = false): De
   if (delivery.attachment_count > 0) {
     return { kind: 'attachments', text: formatCount(delivery.attachment_count, 'attachment') };
   }
-  const otherCount = delivery.recipient_ids.length - 1;
-  const text = otherCount > 0 ? `To you and ${formatCount(otherCount, 'other')}` : 'To you';
-  return { kind: 'audience', text };
+  return { kind: 'audience', text: formatAudience(delivery) };
 }

@@ -5,7 +5,7 @@ import { useMember } from './use-member';
 const NAMED_RECIPIENT_COUNT = 2;
 
 /** "Priya, Tom +5". It reads at most two members, and gives a count until they are known. */
-function useRecipientNames(recipientIds: string[]): string {
+export function useRecipientNames(recipientIds: string[]): string {
   const firstMember = useMember(recipientIds[0] ?? null);
   const secondMember = useMember(recipientIds[1] ?? null);
   const names = [firstMember, secondMember]
