@@ -15,7 +15,8 @@ import { startServerProcess } from './server-process';
 const FUNCTION_DISCOVERY_TIMEOUT_SECONDS = 120;
 const REBUILD_DELAY_MS = 1000;
 const FUNCTION_OUTPUT_PATTERN = /^>|^⚠|^⬢|error/i;
-const FUNCTION_NOISE_PATTERN = /request verification passed|Debugger listening|For help, see/;
+const FUNCTION_NOISE_PATTERN =
+  /request verification passed|Debugger listening|For help, see|requested "node" version|Java version/;
 
 export interface EmulatorOptions {
   addresses: DevAddresses;

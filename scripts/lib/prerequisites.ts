@@ -20,7 +20,7 @@ export function assertEmulatorPrerequisites(): void {
   }
 }
 
-function isPortFree(host: string, port: number): Promise<boolean> {
+export function isPortFree(host: string, port: number): Promise<boolean> {
   return new Promise((resolve) => {
     const server = createServer();
     server.once('error', () => resolve(false));
