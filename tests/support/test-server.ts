@@ -24,6 +24,7 @@ afterEach(() => {
   server.sentPushes.length = 0;
 });
 
+export const testServer = server;
 export const { context: testContext, clock: testClock, sentPushes, callAs } = server;
 
 export const uploadTestVideo = uploadVideo.bind(null, server);
