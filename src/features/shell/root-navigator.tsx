@@ -20,6 +20,8 @@ export function RootNavigator(): ReactNode {
 
   return (
     <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}>
+      {/* Mounted first, because the outbox hands its held events to the first subscriber. */}
+      {status === 'active' && <MemberBackgroundWork />}
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Protected guard={status === 'active'}>
           <Stack.Screen name="(member)/(tabs)" />
@@ -59,7 +61,6 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="(onboarding)/reset-password" />
         </Stack.Protected>
       </Stack>
-      {status === 'active' && <MemberBackgroundWork />}
     </ThemeProvider>
   );
 }
