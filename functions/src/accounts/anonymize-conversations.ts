@@ -29,7 +29,10 @@ async function anonymizeConversation(
     batch.update(message.ref, { sender_id: null, read_at: message.data().read_at ?? getTimeMs() }),
   );
   await snapshot.ref.update({
-    'last_message.sender_id': last_message.sender_id === otherId ? otherId : null,
+    last_message: {
+      ...last_message,
+      sender_id: last_message.sender_id === otherId ? otherId : null,
+    },
     unread_counts: { [otherId]: 0 },
     unread_member_ids: [],
   });
