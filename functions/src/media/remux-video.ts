@@ -1,21 +1,11 @@
-import {
-  AppendOnlyStreamTarget,
-  BufferSource,
-  Conversion,
-  Input,
-  MP4,
-  Mp4OutputFormat,
-  Output,
-  QTFF,
-  type InputAudioTrack,
-  type InputTrack,
-} from 'mediabunny';
+import { BufferSource, Input, MP4, Mp4OutputFormat, QTFF, type InputAudioTrack } from 'mediabunny';
 
 import { MAX_VIDEO_DURATION_MS, MIN_VIDEO_DURATION_MS } from '@domain/limits';
 import { createRefusal, Refusal } from '@domain/refusals';
 
 import { isContainerTruncated } from './mp4-boxes';
-import { findCopyStartSeconds, findVisibleEndSeconds } from './visible-range';
+import { measureTrack } from './visible-range';
+import { writeMp4 } from './write-mp4';
 
 export interface RemuxedVideo {
   content: Blob;
@@ -38,37 +28,6 @@ async function selectAudioTrack(input: Input): Promise<InputAudioTrack | null> {
   return null;
 }
 
-async function copyTracks(
-  input: Input,
-  tracks: InputTrack[],
-  trim: { start: number; end: number },
-): Promise<Blob> {
-  const chunks: Blob[] = [];
-  const sink = new WritableStream<Uint8Array<ArrayBuffer>>({
-    write: (chunk) => void chunks.push(new Blob([chunk])),
-  });
-  const selectTrack = (track: InputTrack): { discard: boolean } => ({
-    discard: !tracks.includes(track),
-  });
-  const conversion = await Conversion.init({
-    input,
-    output: new Output({
-      format: new Mp4OutputFormat({ fastStart: 'in-memory' }),
-      target: new AppendOnlyStreamTarget(sink),
-    }),
-    tracks: 'all',
-    video: selectTrack,
-    audio: selectTrack,
-    trim,
-    copy: { mode: 'forced', boundaryPolicy: 'shrink' },
-    tags: {},
-    showWarnings: false,
-  });
-  if (conversion.utilizedTracks.length !== tracks.length) throw createRefusal('videoUnreadable');
-  await conversion.execute();
-  return new Blob(chunks, { type: 'video/mp4' });
-}
-
 async function remuxInput(input: Input, file: Buffer): Promise<RemuxedVideo> {
   const videoTrack = await input.getPrimaryVideoTrack();
   if (!videoTrack) {
@@ -80,14 +39,15 @@ async function remuxInput(input: Input, file: Buffer): Promise<RemuxedVideo> {
   const audioTrack = await selectAudioTrack(input);
   const tracks = audioTrack ? [videoTrack, audioTrack] : [videoTrack];
 
-  const end = await findVisibleEndSeconds(file, tracks);
-  const durationMs = Math.round(end * 1000);
+  const visibleTracks = await Promise.all(tracks.map((track) => measureTrack(file, track)));
+  const durationMs = Math.round(
+    Math.max(...visibleTracks.map(({ endSeconds }) => endSeconds)) * 1000,
+  );
   if (durationMs > MAX_VIDEO_DURATION_MS) throw createRefusal('videoTooLong');
   if (durationMs < MIN_VIDEO_DURATION_MS) throw createRefusal('videoTooShort');
 
-  const start = await findCopyStartSeconds(videoTrack, end);
   return {
-    content: await copyTracks(input, tracks, { start, end }),
+    content: await writeMp4(visibleTracks),
     codec,
     durationMs,
     width: await videoTrack.getDisplayWidth(),

@@ -1,9 +1,14 @@
 /** Editors trim by writing an edit list and keep the cut footage in the file. */
-import { EncodedPacketSink, type InputTrack, type InputVideoTrack } from 'mediabunny';
+import { EncodedPacketSink, type EncodedPacket, type InputTrack } from 'mediabunny';
 
 import { createRefusal } from '@domain/refusals';
 
 import { readEdits, type Edit } from './mp4-boxes';
+
+export interface VisibleTrack {
+  track: InputTrack;
+  endSeconds: number;
+}
 
 /** Cameras hide up to a few frames to align their tracks; that is not a trim. */
 const ALIGNMENT_TOLERANCE_SECONDS = 0.1;
@@ -32,35 +37,63 @@ function getEditEndSeconds(edits: Edit[]): number {
   return endSeconds;
 }
 
-export async function findVisibleEndSeconds(file: Buffer, tracks: InputTrack[]): Promise<number> {
-  const spans = await Promise.all(
-    tracks.map(async (track) => {
-      const mediaEnd = await track.computeDuration();
-      const end = Math.min(mediaEnd, getEditEndSeconds(readEdits(file, track.id)));
-      return { end, isTrimmed: mediaEnd - end > ALIGNMENT_TOLERANCE_SECONDS };
-    }),
-  );
-  const trimmedEnds = spans.filter(({ isTrimmed }) => isTrimmed).map(({ end }) => end);
-  return Math.min(Math.max(...spans.map(({ end }) => end)), ...trimmedEnds);
+export async function measureTrack(file: Buffer, track: InputTrack): Promise<VisibleTrack> {
+  const editEndSeconds = getEditEndSeconds(readEdits(file, track.id));
+  return { track, endSeconds: Math.min(await track.computeDuration(), editEndSeconds) };
 }
 
 /**
- * Returns the time from which to copy. Frames after a cut at the start depend on the cut frames, so
- * the picture resumes at the next key frame; a file in which that comes too late is refused.
+ * Frames after a cut at the start depend on the cut frames, so the picture resumes at the next key
+ * frame. A file in which that comes too late is refused.
  */
-export async function findCopyStartSeconds(
-  track: InputVideoTrack,
+async function findStartPacket(
+  sink: EncodedPacketSink,
   endSeconds: number,
-): Promise<number> {
-  const sink = new EncodedPacketSink(track);
-  const options = { verifyKeyPackets: true };
-  const keyPacket = await sink.getKeyPacket(0, options);
-  if (!keyPacket) return 0;
-  if (keyPacket.timestamp >= -ALIGNMENT_TOLERANCE_SECONDS) return keyPacket.timestamp;
+): Promise<EncodedPacket> {
+  const keyPacket = (await sink.getKeyPacket(0)) ?? (await sink.getFirstKeyPacket());
+  if (!keyPacket || keyPacket.timestamp >= endSeconds) throw createRefusal('videoUnreadable');
+  if (keyPacket.timestamp >= -ALIGNMENT_TOLERANCE_SECONDS) return keyPacket;
 
-  const nextKeySeconds = (await sink.getNextKeyPacket(keyPacket, options))?.timestamp ?? Infinity;
-  if (nextKeySeconds >= Math.min(endSeconds, MAX_PICTURE_DELAY_SECONDS)) {
+  const nextPacket = await sink.getNextKeyPacket(keyPacket);
+  if (!nextPacket || nextPacket.timestamp >= Math.min(endSeconds, MAX_PICTURE_DELAY_SECONDS)) {
     throw createRefusal('videoEditUnsupported');
   }
-  return 0;
+  return nextPacket;
+}
+
+async function readPackets(
+  sink: EncodedPacketSink,
+  startPacket: EncodedPacket | undefined,
+  endSeconds: number,
+): Promise<EncodedPacket[]> {
+  const packets: EncodedPacket[] = [];
+  for await (const packet of sink.packets(startPacket)) {
+    // Packets that follow in decoding order may depend on this one, so they are cut as well.
+    if (packet.timestamp >= endSeconds) break;
+    // The leading frames of an open group of pictures depend on the group before it.
+    if (startPacket && packet.timestamp < startPacket.timestamp) continue;
+    packets.push(
+      packet.clone({ duration: Math.min(packet.duration, endSeconds - packet.timestamp) }),
+    );
+  }
+  return packets;
+}
+
+/** Returns the packets in decoding order. The first frame is shown from the start of the sound. */
+export async function readVisiblePackets({
+  track,
+  endSeconds,
+}: VisibleTrack): Promise<EncodedPacket[]> {
+  const sink = new EncodedPacketSink(track);
+  if (track.isAudioTrack()) {
+    // The packets just before 0 prime the decoder; the output's edit list hides them.
+    const startPacket = await sink.getPacket(-ALIGNMENT_TOLERANCE_SECONDS);
+    return readPackets(sink, startPacket ?? undefined, endSeconds);
+  }
+  const packets = await readPackets(sink, await findStartPacket(sink, endSeconds), endSeconds);
+  return packets.map((packet, index) =>
+    index === 0 && packet.timestamp > 0
+      ? packet.clone({ timestamp: 0, duration: packet.timestamp + packet.duration })
+      : packet,
+  );
 }
