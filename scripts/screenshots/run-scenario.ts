@@ -6,10 +6,11 @@ import type { Seed } from '../../dev/seed/seed-workplace';
 import type { DevServer } from '../../dev/server/dev-server';
 import { createMember, type DevMember } from '../../dev/server/member-factory';
 import { createAppDriver } from './app-driver';
+import { trackMediaActivity } from './media-activity';
 import { PHONE_VIEWPORT, type Scenario } from './scenario';
 
 const ACTION_TIMEOUT_MS = 30_000;
-const ANIMATION_DURATION_MS = 500;
+const REPAINT_DELAY_MS = 300;
 
 // Refusals and Auth errors are HTTP 400 responses, which Chromium logs whatever the app does.
 const REFUSAL_PATTERN = /^Failed to load resource: .* status of 400/;
@@ -39,7 +40,7 @@ async function captureScheme(
 ): Promise<string> {
   const filePath = `${pathPrefix}.${colorScheme}.png`;
   await page.emulateMedia({ colorScheme });
-  await page.waitForTimeout(ANIMATION_DURATION_MS);
+  await page.waitForTimeout(REPAINT_DELAY_MS);
   await page.waitForFunction(() =>
     Array.from(document.images).every((image) => image.complete || image.loading === 'lazy'),
   );
@@ -73,12 +74,14 @@ export async function runScenario(
   });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   const errors = collectErrors(page, scenario);
+  const waitForMedia = trackMediaActivity(page, addresses);
   const screenshots: Screenshot[] = [];
   const temporaryMembers: DevMember[] = [];
 
   async function capture(stateName?: string): Promise<void> {
     const name = stateName ? `${scenario.name}-${stateName}` : scenario.name;
     const pathPrefix = path.join(outputDirectory, name);
+    await waitForMedia();
     const lightPath = await captureScheme(page, 'light', pathPrefix);
     const darkPath = await captureScheme(page, 'dark', pathPrefix);
     await page.emulateMedia({ colorScheme: 'light' });
