@@ -1,10 +1,12 @@
 import { EmailAuthProvider, reauthenticateWithCredential } from 'firebase/auth';
+import { useEffect } from 'react';
 
 import { createRefusal } from '@domain/refusals';
 
 import { useAccountSession } from '@/hooks/use-account-session';
 import { useRetryingMutation } from '@/hooks/use-retrying-mutation';
 import { useServices } from '@/hooks/use-services';
+import { useSession } from '@/hooks/use-session';
 import { useSignOut } from '@/hooks/use-sign-out';
 import { useSnackbar } from '@/hooks/use-snackbar';
 import { eraseAccountData } from '@/services/account-session';
@@ -40,6 +42,13 @@ export function useAccountDeletion(): AccountDeletion {
     showSnackbar('Your account has been deleted');
   });
 
+  // A deletion that an earlier launch began needs no password, and its cleanup is still due.
+  const isInterrupted = useSession().status === 'deleting' && deletion.isIdle;
+  const { mutate: deleteAccount } = deletion;
+  useEffect(() => {
+    if (isInterrupted) deleteAccount();
+  }, [isInterrupted, deleteAccount]);
+
   return {
     isVerifying: verification.isPending,
     isDeleting: deletion.isPending || deletion.isSuccess,
@@ -48,6 +57,6 @@ export function useAccountDeletion(): AccountDeletion {
       deletion.reset();
       verification.mutate(password, { onSuccess: onVerified });
     },
-    deleteAccount: () => deletion.mutate(),
+    deleteAccount,
   };
 }
