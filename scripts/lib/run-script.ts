@@ -8,7 +8,7 @@ export function addCleanup(cleanup: Cleanup): void {
   cleanups.push(cleanup);
 }
 
-export function isExiting(): boolean {
+function isExiting(): boolean {
   return exitPromise !== undefined;
 }
 
