@@ -5,7 +5,7 @@ import type {
   WriteBatch,
 } from 'firebase-admin/firestore';
 
-const PAGE_SIZE = 400;
+const PAGE_SIZE = 200;
 
 /** Visits every result of `query` in bounded pages. `handlePage` may change or delete them. */
 export async function forEachPage<Data extends DocumentData>(

@@ -1,38 +1,57 @@
-import { FieldValue, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { FieldValue } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 
 import type { Delivery } from '@domain/documents';
 import { getDeliveryId } from '@domain/ids';
 
-import { forEachPage, writeEachDocument } from '../for-each-page';
+import { forEachPage } from '../for-each-page';
 import type { DatabaseContext } from '../server-context';
 
 const CONCURRENCY = 16;
 
-/** One transaction, so that a resumed deletion never lowers `watched_count` twice. */
-function deleteDelivery(
+/** `recipient_ids` is not indexed, because one send to 200 members would write 40,000 entries. */
+function removeFromRecipientLists(
   { firestore, collections }: DatabaseContext,
-  snapshot: QueryDocumentSnapshot<Delivery, Delivery>,
+  { video_id, recipient_id }: Delivery,
 ): Promise<void> {
-  const { video_id, owner_id, recipient_id } = snapshot.data();
-  const senderReference = collections.deliveries.doc(getDeliveryId(video_id, owner_id));
-  return firestore.runTransaction(async (transaction) => {
-    const [delivery, senderDelivery] = await transaction.getAll(snapshot.ref, senderReference);
-    if (delivery?.data()?.viewed_at && senderDelivery?.exists && owner_id !== recipient_id) {
-      transaction.update(senderReference, { watched_count: FieldValue.increment(-1) });
+  return forEachPage(collections.deliveries.where('video_id', '==', video_id), (snapshots) => {
+    const batch = firestore.batch();
+    for (const snapshot of snapshots) {
+      if (snapshot.data().recipient_ids.includes(recipient_id)) {
+        batch.update(snapshot.ref, { recipient_ids: FieldValue.arrayRemove(recipient_id) });
+      }
     }
-    transaction.delete(snapshot.ref);
+    return batch.commit();
   });
 }
 
-/** Deletes the member's deliveries and takes them off the recipient lists of other members. */
-export async function removeRecipient(context: DatabaseContext, memberId: string): Promise<void> {
-  const { deliveries } = context.collections;
-  await forEachPage(deliveries.where('recipient_id', '==', memberId), (snapshots) =>
-    pMap(snapshots, (snapshot) => deleteDelivery(context, snapshot), { concurrency: CONCURRENCY }),
-  );
-  await writeEachDocument(
-    deliveries.where('recipient_ids', 'array-contains', memberId),
-    (batch, { ref }) => batch.update(ref, { recipient_ids: FieldValue.arrayRemove(memberId) }),
+/** One transaction, so that a resumed deletion never lowers `watched_count` twice. */
+function deleteDelivery(
+  { firestore, collections: { deliveries } }: DatabaseContext,
+  { video_id, owner_id, recipient_id }: Delivery,
+): Promise<void> {
+  const reference = deliveries.doc(getDeliveryId(video_id, recipient_id));
+  const senderReference = deliveries.doc(getDeliveryId(video_id, owner_id));
+  return firestore.runTransaction(async (transaction) => {
+    const [delivery, senderDelivery] = await transaction.getAll(reference, senderReference);
+    if (delivery?.data()?.viewed_at && senderDelivery?.exists) {
+      transaction.update(senderReference, { watched_count: FieldValue.increment(-1) });
+    }
+    transaction.delete(reference);
+  });
+}
+
+/** Removes the member from the videos that they received. Their own must be erased first. */
+export function removeRecipient(context: DatabaseContext, memberId: string): Promise<void> {
+  const receivedDeliveries = context.collections.deliveries.where('recipient_id', '==', memberId);
+  return forEachPage(receivedDeliveries, (snapshots) =>
+    pMap(
+      snapshots.map((snapshot) => snapshot.data()),
+      async (delivery) => {
+        await removeFromRecipientLists(context, delivery);
+        await deleteDelivery(context, delivery);
+      },
+      { concurrency: CONCURRENCY },
+    ),
   );
 }

@@ -31,7 +31,7 @@ function buildRequest(overrides) {
   return { messageId, recipientId: recipient.id, text: 'Hello', video: null, ...overrides };
 }
 
-function send(request) {
+function sendMessage(request) {
   return callAs(sender)('sendMessage', request);
 }
 
@@ -41,7 +41,7 @@ async function readTexts() {
 
 describe('a text message', () => {
   test('starts the conversation, unread for the recipient only', async () => {
-    await send(buildRequest({ text: '  Hello  ' }));
+    await sendMessage(buildRequest({ text: '  Hello  ' }));
 
     expect(await readMessages(sender, recipient)).toMatchObject([
       { sender_id: sender.id, text: 'Hello', video_id: null, read_at: null },
@@ -60,14 +60,14 @@ describe('a text message', () => {
     ['markup and line breaks', '<b>one</b>\n\ntwo'],
     ['2,000 emoji', '🎬'.repeat(2000)],
   ])('keeps %s', async (_, text) => {
-    await send(buildRequest({ text }));
+    await sendMessage(buildRequest({ text }));
     expect(await readTexts()).toEqual([text]);
   });
 
   test('is ordered after the previous one when the clock goes back', async () => {
-    await send(buildRequest({ text: 'First' }));
+    await sendMessage(buildRequest({ text: 'First' }));
     testClock.advance(-60_000);
-    await send(buildRequest({ text: 'Second' }));
+    await sendMessage(buildRequest({ text: 'Second' }));
 
     expect(await readTexts()).toEqual(['First', 'Second']);
   });
@@ -90,7 +90,7 @@ describe('a text message', () => {
   });
 
   test('sends a push that opens the conversation', async () => {
-    await send(buildRequest());
+    await sendMessage(buildRequest());
 
     const target = { type: 'message', recipientId: recipient.id, senderId: sender.id };
     expect(sentPushes).toEqual([
@@ -100,7 +100,7 @@ describe('a text message', () => {
 
   test('arrives although its push fails', async () => {
     jest.spyOn(testContext.pushService, 'send').mockRejectedValue(new Error('Gateway is down.'));
-    await send(buildRequest());
+    await sendMessage(buildRequest());
     expect(await readTexts()).toEqual(['Hello']);
   });
 });
@@ -109,8 +109,8 @@ describe('a repeated request', () => {
   test('leaves one message, one unread count and one push', async () => {
     const request = buildRequest();
 
-    await Promise.all([send(request), send(request)]);
-    await send(request);
+    await Promise.all([sendMessage(request), sendMessage(request)]);
+    await sendMessage(request);
 
     expect(await readTexts()).toEqual(['Hello']);
     expect((await readConversation(sender, recipient)).unread_counts[recipient.id]).toBe(1);
@@ -119,16 +119,16 @@ describe('a repeated request', () => {
 
   test('succeeds after the recipient has left', async () => {
     const request = buildRequest();
-    await send(request);
+    await sendMessage(request);
     await callAs(recipient)('deleteAccount', {});
 
-    expect(await getOutcome(send(request))).toBe('success');
+    expect(await getOutcome(sendMessage(request))).toBe('success');
   });
 
   test('cannot take the id of the other member’s message', async () => {
     const { messageId } = await sendTestMessage(recipient, { recipient: sender, text: 'Mine' });
 
-    expect(await getOutcome(send(buildRequest({ messageId })))).toBe('notAllowed');
+    expect(await getOutcome(sendMessage(buildRequest({ messageId })))).toBe('notAllowed');
     expect(await readTexts()).toEqual(['Mine']);
   });
 });
@@ -138,12 +138,12 @@ describe('refusals', () => {
     ['whitespace', ' \n\t ', 'Write a message or attach a video.'],
     ['2,001 characters', 'a'.repeat(2001), 'A message can be at most 2,000 characters.'],
   ])('%s is refused', (_, text, expectedMessage) =>
-    expect(send(buildRequest({ text }))).rejects.toThrow(expectedMessage),
+    expect(sendMessage(buildRequest({ text }))).rejects.toThrow(expectedMessage),
   );
 
   test('a member cannot message themselves', async () => {
     const request = buildRequest({ recipientId: sender.id });
-    expect(await getOutcome(send(request))).toBe('recipientIsSender');
+    expect(await getOutcome(sendMessage(request))).toBe('recipientIsSender');
   });
 
   test.each([
@@ -159,7 +159,7 @@ describe('refusals', () => {
   ])('a recipient who %s gets no message and no push', async (_, makeUnreachable) => {
     await makeUnreachable();
 
-    await expect(send(buildRequest())).rejects.toThrow('This can’t be delivered.');
+    await expect(sendMessage(buildRequest())).rejects.toThrow('This can’t be delivered.');
     expect(await readConversation(sender, recipient)).toBeUndefined();
     expect(sentPushes).toEqual([]);
   });
@@ -193,21 +193,21 @@ describe('a video message', () => {
 
     const request = buildRequest({ video: { videoId, content: null } });
 
-    await expect(send(request)).rejects.toThrow('You can only send your own videos.');
+    await expect(sendMessage(request)).rejects.toThrow('You can only send your own videos.');
     expect(await readTexts()).toEqual([]);
   });
 
   test('refuses a profile video', async () => {
     const { videoId } = await publishTestProfileVideo(sender);
     const request = buildRequest({ video: { videoId, content: null } });
-    expect(await getOutcome(send(request))).toBe('profileVideoNotSendable');
+    expect(await getOutcome(sendMessage(request))).toBe('profileVideoNotSendable');
   });
 
   test('is not delivered to a recipient who has blocked the sender', async () => {
     const { videoId, content } = await uploadTestVideo(sender);
     await callAs(recipient)('setMemberBlocked', { memberId: sender.id, isBlocked: true });
 
-    expect(await getOutcome(send(buildRequest({ video: { videoId, content } })))).toBe(
+    expect(await getOutcome(sendMessage(buildRequest({ video: { videoId, content } })))).toBe(
       'undeliverable',
     );
     expect(await readDelivery(videoId, recipient)).toBeUndefined();
@@ -215,28 +215,31 @@ describe('a video message', () => {
 });
 
 describe('cancelling', () => {
-  function cancel({ messageId, recipientId }) {
+  function cancelSend({ messageId, recipientId }) {
     return callAs(sender)('cancelSend', { videoId: null, message: { messageId, recipientId } });
   }
 
   test('keeps a late request from being delivered', async () => {
     const request = buildRequest();
 
-    expect(await cancel(request)).toEqual({ outcome: 'cancelled' });
-    expect(await getOutcome(send(request))).toBe('sendCancelled');
+    expect(await cancelSend(request)).toEqual({ outcome: 'cancelled' });
+    expect(await getOutcome(sendMessage(request))).toBe('sendCancelled');
   });
 
   test('reports a message that has been delivered', async () => {
     const request = buildRequest();
-    await send(request);
+    await sendMessage(request);
 
-    expect(await cancel(request)).toEqual({ outcome: 'alreadySent' });
+    expect(await cancelSend(request)).toEqual({ outcome: 'alreadySent' });
   });
 
   test('agrees with a concurrent send on what happened', async () => {
     const request = buildRequest();
 
-    const [{ outcome }] = await Promise.all([cancel(request), getOutcome(send(request))]);
+    const [{ outcome }] = await Promise.all([
+      cancelSend(request),
+      getOutcome(sendMessage(request)),
+    ]);
 
     expect(await readTexts()).toEqual(outcome === 'cancelled' ? [] : ['Hello']);
   });

@@ -34,7 +34,7 @@ function setStatus(target, status, caller = admin) {
   return callAs(caller)('setMemberStatus', { memberId: target.id, status });
 }
 
-function promote(target, caller = admin) {
+function promoteToAdmin(target, caller = admin) {
   return callAs(caller)('promoteToAdmin', { memberId: target.id });
 }
 
@@ -61,7 +61,7 @@ describe.each([
   });
 
   test(`promoting a member gives ${expected}`, async () => {
-    expect(await getOutcome(promote(member, caller))).toBe(expected);
+    expect(await getOutcome(promoteToAdmin(member, caller))).toBe(expected);
     expect((await readMember(member)).role).toBe(expected === 'success' ? 'admin' : 'member');
   });
 
@@ -156,7 +156,7 @@ describe('personal codes', () => {
 
 describe('deactivation', () => {
   test('revokes the member’s open codes and restores their allowance', async () => {
-    await promote(member);
+    await promoteToAdmin(member);
     const codes = [
       await createTestInvite(member),
       ...(await createTestOrganizationInvites(member)),
@@ -199,7 +199,7 @@ describe('deactivation', () => {
   });
 
   test('leaves one admin when two deactivate each other at once', async () => {
-    await promote(member);
+    await promoteToAdmin(member);
 
     const outcomes = await Promise.all([
       getOutcome(setStatus(member, 'deactivated', admin)),
@@ -211,7 +211,7 @@ describe('deactivation', () => {
 
   test('keeps the member from being promoted', async () => {
     await setStatus(member, 'deactivated');
-    expect(await getOutcome(promote(member))).toBe('memberDeactivated');
+    expect(await getOutcome(promoteToAdmin(member))).toBe('memberDeactivated');
   });
 });
 
