@@ -1,6 +1,8 @@
 export const DEV_PROJECT_ID = 'demo-briefcast';
 export const LOOPBACK_HOST = '127.0.0.1';
 
+const TEST_PORT_OFFSET = 20;
+
 const BASE_PORTS = {
   metro: 8081,
   preview: 8082,
@@ -39,6 +41,15 @@ export function createDevAddresses(host = LOOPBACK_HOST, portOffsetText = '0'): 
 /** For Node processes. The app's entry points read the `EXPO_PUBLIC_` variables instead. */
 export function readDevAddresses(): DevAddresses {
   return createDevAddresses(process.env.BRIEFCAST_HOST, process.env.BRIEFCAST_PORT_OFFSET);
+}
+
+/**
+ * Moves this process and its children off the ports of `npm run dev`, unless
+ * BRIEFCAST_PORT_OFFSET is set, so that tests can run beside it and never write to its seed.
+ */
+export function selectTestAddresses(): DevAddresses {
+  process.env.BRIEFCAST_PORT_OFFSET ??= String(TEST_PORT_OFFSET);
+  return readDevAddresses();
 }
 
 export function getOrigin({ host, ports }: DevAddresses, name: PortName): string {

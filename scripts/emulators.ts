@@ -1,13 +1,13 @@
 import { parseArgs } from 'node:util';
 
-import { readDevAddresses } from '../dev/addresses';
+import { selectTestAddresses } from '../dev/addresses';
 import { startEmulators } from './lib/emulators';
 import { runScript, waitForInterrupt } from './lib/run-script';
 
 runScript(async () => {
   const { values } = parseArgs({ options: { parallel: { type: 'boolean' } } });
   await startEmulators({
-    addresses: readDevAddresses(),
+    addresses: selectTestAddresses(),
     isInteractive: true,
     functionProcesses: values.parallel ? 'per-call' : 'single',
   });

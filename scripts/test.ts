@@ -1,4 +1,4 @@
-import { readDevAddresses, type DevAddresses } from '../dev/addresses';
+import { selectTestAddresses, type DevAddresses } from '../dev/addresses';
 import { indexes as declaredIndexes } from '../firestore.indexes.json';
 import { startEmulators } from './lib/emulators';
 import { fetchUsedIndexes, findMissingIndexes, formatIndex } from './lib/index-usage';
@@ -17,7 +17,7 @@ async function assertIndexesDeclared(addresses: DevAddresses): Promise<void> {
 
 runScript(async () => {
   const jestArguments = process.argv.slice(2);
-  const addresses = readDevAddresses();
+  const addresses = selectTestAddresses();
   await startEmulators({ addresses });
   const exitCode = await runCommand('jest', jestArguments);
   // A selection of tests may run no compound query.

@@ -10,7 +10,7 @@ import {
   drawShape,
   drawText,
   hashFraction,
-  oscillate,
+  sampleSine,
   repeatElement,
 } from './svg';
 
@@ -35,7 +35,7 @@ export function drawCoffeeTable(phase: number): string {
     ),
   );
   const steam = repeatElement(2, (index) => {
-    const sway = 16 * oscillate(phase, 1, index / 3);
+    const sway = 16 * sampleSine(phase, 1, index / 3);
     return drawLine(`M${240 + index * 60} 400q${sway - 24} -50 0 -100t0 -100`, '#fff', 14, 0.26);
   });
   return [
@@ -87,7 +87,7 @@ export function drawRoadmapBoard(phase: number): string {
     ...bars,
     drawLine('M80 582H462', '#20243d', 4),
     drawLine('M118 470C220 450 320 390 404 306M372 308L406 304L402 338', '#20243d', 7),
-    drawCircle(410, 400, 15 + 4 * oscillate(phase, 3), '#fff', 0.85),
+    drawCircle(410, 400, 15 + 4 * sampleSine(phase, 3), '#fff', 0.85),
     ...notes,
     drawPlant(500, 900, 0.9),
   ].join('');
@@ -171,7 +171,7 @@ export function drawFloorPlan(phase: number): string {
     desks,
     drawLine('M330 230H450V380H410V270H330Z', '#fff', 3),
     drawText(400, 520, 'Studio', 30, '#123c94'),
-    drawCircle(400, 620, 38 + 8 * oscillate(phase, 3), '#e5402f', 0.3),
+    drawCircle(400, 620, 38 + 8 * sampleSine(phase, 3), '#e5402f', 0.3),
     drawCircle(400, 620, 20, '#e5402f'),
     applyTransform(
       'translate(330 900) rotate(-24)',

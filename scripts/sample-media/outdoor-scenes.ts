@@ -10,7 +10,7 @@ import {
   drawShape,
   drawText,
   hashFraction,
-  oscillate,
+  sampleSine,
   repeatElement,
 } from './svg';
 
@@ -79,7 +79,7 @@ export function drawLaunchSite(phase: number): string {
     drawShape('M60 792L210 180H330ZM496 792L210 240H320Z', '#ffe9bd', 0.1),
     drawLatticeTower(352, 260, 44, '#161a38'),
     drawLine('M352 350H306M352 520H306M374 260V200', '#161a38', 7),
-    drawGlow(374, 198, 24, '#ff4d4d', 0.6 + 0.4 * oscillate(phase, 3)),
+    drawGlow(374, 198, 24, '#ff4d4d', 0.6 + 0.4 * sampleSine(phase, 3)),
     drawLatticeTower(84, 480, 20, '#1d2046'),
     applyBlur(7, vapor),
     drawRocket(),
@@ -110,7 +110,7 @@ function drawCloud(x: number, y: number, scale: number): string {
 
 export function drawMountainLake(phase: number): string {
   const ripples = repeatElement(9, (index) => {
-    const x = 90 + hashFraction(index) * 300 + 9 * oscillate(phase, 1, index / 4);
+    const x = 90 + hashFraction(index) * 300 + 9 * sampleSine(phase, 1, index / 4);
     return drawLine(
       `M${x} ${668 + index * 22}h${30 + hashFraction(index + 4) * 60}`,
       '#fff',
@@ -122,7 +122,7 @@ export function drawMountainLake(phase: number): string {
     drawBackdrop('#2f86d6', '#7cc0ee', '#ffe9cf', '#ffe9cf', '#ffe9cf'),
     drawGlow(420, 250, 190, '#fff5cf', 0.9),
     drawCircle(420, 250, 42, '#fffbe6'),
-    drawCloud(110 + 8 * oscillate(phase, 1), 170, 1),
+    drawCloud(110 + 8 * sampleSine(phase, 1), 170, 1),
     drawCloud(470, 350, 0.7),
     drawShape('M-20 520L70 400L150 470L400 380L470 440L560 390V660H-20Z', '#9db4dc'),
     drawShape('M-20 640L130 420L170 450L260 270L350 420L390 396L560 620V660H-20Z', '#5f74ad'),
@@ -180,7 +180,7 @@ export function drawStorefront(phase: number): string {
     drawRect([374, 520, 102, 190], '#ffcf85', 6),
     drawCircle(378, 736, 7, '#f8d58b'),
     applyTransform(
-      `rotate(${5 * oscillate(phase, 2)} 425 560)`,
+      `rotate(${5 * sampleSine(phase, 2)} 425 560)`,
       drawLine('M398 596L425 560L452 596', '#7c3f2c', 3),
       drawRect([386, 594, 78, 36], '#e2483a', 6),
       drawText(425, 620, 'OPEN', 21, '#fff'),

@@ -5,7 +5,7 @@ import {
   drawCircle,
   drawLine,
   drawShape,
-  oscillate,
+  sampleSine,
   type Scene,
 } from './svg';
 
@@ -52,7 +52,7 @@ function drawTorso({ skin, skinShadow, shirtColor, jacketColor }: Presenter): st
 
 function drawEyes({ hairColor, hasGlasses }: Presenter, phase: number): string {
   const isBlinking = Math.abs(phase - 0.31) < 0.012 || Math.abs(phase - 0.82) < 0.012;
-  const browY = -30 - 3 * Math.max(0, oscillate(phase, 2));
+  const browY = -30 - 3 * Math.max(0, sampleSine(phase, 2));
   const eye = isBlinking
     ? drawLine('M26 2Q39 10 52 2', OUTLINE_COLOR, 4)
     : `<ellipse cx="39" cy="0" rx="9.5" ry="11.5" fill="${OUTLINE_COLOR}"/>`;
@@ -68,8 +68,8 @@ function drawEyes({ hairColor, hasGlasses }: Presenter, phase: number): string {
 }
 
 function drawMouth(phase: number): string {
-  const syllable = Math.abs(oscillate(phase, 11) * 0.6 + oscillate(phase, 7, 0.25) * 0.4);
-  const depth = 20 + 22 * (oscillate(phase, 2, 0.2) < -0.8 ? 0 : syllable + 0.2);
+  const syllable = Math.abs(sampleSine(phase, 11) * 0.6 + sampleSine(phase, 7, 0.25) * 0.4);
+  const depth = 20 + 22 * (sampleSine(phase, 2, 0.2) < -0.8 ? 0 : syllable + 0.2);
   const outline = `M-29 62Q0 68 29 62C22 ${62 + depth} -22 ${62 + depth} -29 62Z`;
   return `<clipPath id="mouth"><path d="${outline}"/></clipPath>${drawShape(outline, '#5c1f24')}
     <g clip-path="url(#mouth)">${drawCircle(0, 72 + depth, 20, '#e0716f')}${drawShape('M-30 58H30V70Q0 77-30 70Z', '#fff')}</g>`;
@@ -107,7 +107,7 @@ function drawHead(presenter: Presenter, phase: number): string {
 /** A head-and-shoulders shot whose face lies inside the centered square that avatars show. */
 export function createPresenterScene(presenter: Presenter, room: string): Scene {
   return (phase) => {
-    const nod = `rotate(${2.2 * oscillate(phase, 1, 0.1)} 0 130) translate(0 ${2 * oscillate(phase, 3)})`;
+    const nod = `rotate(${2.2 * sampleSine(phase, 1, 0.1)} 0 130) translate(0 ${2 * sampleSine(phase, 3)})`;
     return (
       applyBlur(4, room) +
       applyTransform(

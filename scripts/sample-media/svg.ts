@@ -5,7 +5,7 @@ export const FRAME_HEIGHT = 960;
 export type Scene = (phase: number) => string;
 
 /** A sine between -1 and 1 with `cycleCount` periods per loop. */
-export function oscillate(phase: number, cycleCount: number, shift = 0): number {
+export function sampleSine(phase: number, cycleCount: number, shift = 0): number {
   return Math.sin(2 * Math.PI * (phase * cycleCount + shift));
 }
 

@@ -1,5 +1,5 @@
-import { getEmulatorVariables, readDevAddresses } from '../../../dev/addresses';
+import { getEmulatorVariables, selectTestAddresses } from '../../../dev/addresses';
 import { installCleanupHooks } from '../cleanup';
 
-Object.assign(process.env, getEmulatorVariables(readDevAddresses()));
+Object.assign(process.env, getEmulatorVariables(selectTestAddresses()));
 installCleanupHooks();
