@@ -1,9 +1,9 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { parseArgs } from 'node:util';
 import pMap from 'p-map';
 import { z } from 'zod';
 
-import { readDevAddresses } from '../dev/addresses';
+import { selectTestAddresses } from '../dev/addresses';
 import { createScenarioArbitrary, type FaultScenario } from '../dev/faults/fault-scenario';
 import { runFaultScenario, type ScenarioResult } from '../dev/faults/run-fault-scenario';
 import { createDevServer } from '../dev/server/dev-server';
@@ -56,7 +56,7 @@ async function runOnOwnServer(scenario: FaultScenario, index: number): Promise<S
 
 runScript(async () => {
   const options = readOptions();
-  await startEmulators({ addresses: readDevAddresses() });
+  await startEmulators({ addresses: selectTestAddresses() });
   // The app logs each injected write failure that it survives.
   console.warn = () => undefined;
 

@@ -2,9 +2,14 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import type { FileEntry, FileRangeUpload, FileStore } from '@/services/file-store';
+import type { FileArea, FileEntry, FileRangeUpload, FileStore } from '@/services/file-store';
 
 const PARTS_DIRECTORY_NAME = 'upload-parts';
+
+// `Paths.join` leaves these characters unescaped, and Android's URI parser rejects them.
+function resolveUri(area: FileArea, relativePath: string): string {
+  return Paths.join(Paths[area], relativePath).replace(/[[\]^|]/g, encodeURIComponent);
+}
 
 function prepareTargetFile(uri: string): File {
   const file = new File(uri);
@@ -72,7 +77,7 @@ export function createExpoFileStore(): FileStore {
   return {
     listFiles,
     uploadRange,
-    resolveUri: (area, relativePath) => Paths.join(Paths[area], relativePath),
+    resolveUri,
     getFreeBytes: async () => Paths.availableDiskSpace,
     getDisplayUri: async (uri) => uri,
     remove: async (uri) => removeEntry(uri),

@@ -9,12 +9,12 @@ import {
   holdUploads,
   listLocalFiles,
   loseReplies,
-  readMessages,
   recordCalls,
   recordEvents,
   recoverFromFaults,
   setUpSender,
 } from '../support/sending';
+import { readMessages } from '../support/stored-documents';
 import { callAs, createTestMember, sentPushes, testContext } from '../support/test-server';
 
 describe('a lost reply', () => {
@@ -98,7 +98,7 @@ describe('order', () => {
     releaseUploads();
     await device.waitUntilIdle();
 
-    expect(await readMessages(sender.id, recipient.id)).toMatchObject([
+    expect(await readMessages(sender, recipient)).toMatchObject([
       { video_id: videoId },
       { text: 'After the video' },
     ]);
@@ -245,7 +245,7 @@ describe('read marks', () => {
     const { device, sender, recipient, sendText } = await setUpSender();
     await sendText('Unread');
     await device.waitUntilIdle();
-    const readMessage = async () => (await readMessages(sender.id, recipient.id))[0]!;
+    const readMessage = async () => (await readMessages(sender, recipient))[0]!;
     return { sender, readMessage, readerDevice: await createDeviceFor(recipient) };
   }
 

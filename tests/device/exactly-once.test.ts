@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createScenarioArbitrary } from '../../dev/faults/fault-scenario';
 import { runFaultScenario } from '../../dev/faults/run-fault-scenario';

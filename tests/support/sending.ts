@@ -1,6 +1,5 @@
 import type { CallableName } from '@domain/callables';
-import type { Delivery, Message } from '@domain/documents';
-import { getConversationId } from '@domain/ids';
+import type { Delivery } from '@domain/documents';
 import { getSourceKey, getThumbnailKey, getVideoKey, type VideoIdentity } from '@domain/media-keys';
 
 import type { DraftFields, VideoDestination, VideoDraft } from '@/services/drafts/draft-types';
@@ -10,6 +9,7 @@ import { createSimulatedDevice, type SimulatedDevice } from '../../dev/faults/si
 import type { SampleFileName } from '../../dev/samples/clips';
 import type { DevMember } from '../../dev/server/member-factory';
 import { addTestCleanup } from './cleanup';
+import { readDocuments, readMessages } from './stored-documents';
 import {
   createTestMember,
   createTestMemberWithDevice,
@@ -50,7 +50,7 @@ export async function setUpSender() {
     sendText: (text: string, recipientId = recipient.id) =>
       device.session.outbox.sendMessage({ recipientId, text, videoId: null }),
     readTexts: async (recipientId = recipient.id) =>
-      (await readMessages(sender.id, recipientId)).map((message) => message.text),
+      (await readMessages(sender, { id: recipientId })).map((message) => message.text),
     readTitles: async (recipientId = recipient.id) =>
       (await readInbox(recipientId)).map((delivery) => delivery.title),
   };
@@ -128,19 +128,11 @@ export async function recoverFromFaults(device: SimulatedDevice): Promise<void> 
   await device.waitUntilIdle();
 }
 
-export async function readMessages(firstId: string, secondId: string): Promise<Message[]> {
-  const messages = testContext.collections.getMessages(getConversationId(firstId, secondId));
-  return (await messages.orderBy('created_at').get()).docs.map((document) => document.data());
-}
-
 /** Oldest first. */
 export async function readInbox(memberId: string): Promise<Delivery[]> {
-  const { docs } = await testContext.collections.deliveries
-    .where('recipient_id', '==', memberId)
-    .get();
-  return docs
-    .map((document) => document.data())
-    .sort((first, second) => first.created_at - second.created_at);
+  const query = testContext.collections.deliveries.where('recipient_id', '==', memberId);
+  const deliveries: Delivery[] = await readDocuments(query);
+  return deliveries.sort((first, second) => first.created_at - second.created_at);
 }
 
 export async function listBucketKeys(video: VideoIdentity): Promise<string[]> {
