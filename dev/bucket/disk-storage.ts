@@ -47,6 +47,11 @@ export class DiskStorage {
     return existsSync(this.getUploadPath(uploadId));
   }
 
+  async listUploadIds(): Promise<string[]> {
+    const names = await readdir(this.directory);
+    return names.flatMap((name) => /^upload-([\w-]+)$/.exec(name)?.[1] ?? []);
+  }
+
   writePart(uploadId: string, partNumber: number, content: Content): Promise<void> {
     return this.writeAtomically(this.getPartPath(uploadId, partNumber), content);
   }

@@ -98,6 +98,9 @@ async function handleObjectRequest(
   } else if (request.method === 'DELETE') {
     await storage.deleteObject(request.path);
     response.status(204).end();
+  } else if ('uploads' in request.query) {
+    const Upload = (await storage.listUploadIds()).map((UploadId) => ({ UploadId }));
+    sendXml(response, { ListMultipartUploadsResult: { IsTruncated: false, Upload } });
   } else {
     await sendObject(storage, request, response);
   }

@@ -27,6 +27,11 @@ const partListSchema = z.object({
       .default([]),
   }),
 });
+const uploadListSchema = z.object({
+  ListMultipartUploadsResult: z.object({
+    Upload: z.array(z.object({ UploadId: z.string() })).default([]),
+  }),
+});
 // S3 can report a failed completion in the body of a 200 response.
 const completedUploadSchema = z.object({ CompleteMultipartUploadResult: z.object({}) });
 
@@ -34,7 +39,7 @@ const xmlParser = new XMLParser({
   parseTagValue: false,
   // Go servers write the quotes of an ETag as `&#34;`.
   htmlEntities: true,
-  isArray: (tagName) => tagName === 'Part',
+  isArray: (tagName) => tagName === 'Part' || tagName === 'Upload',
 });
 
 async function assertSuccess(response: Response): Promise<void> {
@@ -88,6 +93,12 @@ export function createS3MediaStore({ bucketUrl, ...credentials }: S3Config): Med
     if (response.status !== 404) await assertSuccess(response);
   }
 
+  async function isUploadOpen({ key, uploadId }: MultipartUpload): Promise<boolean> {
+    const response = await sendRequest('GET', '', { uploads: '', prefix: key });
+    const { ListMultipartUploadsResult } = await parseXml(response, uploadListSchema);
+    return ListMultipartUploadsResult.Upload.some(({ UploadId }) => UploadId === uploadId);
+  }
+
   return {
     getUrl(key, { lifetimeMs, contentType, contentDisposition }) {
       const query = {
@@ -135,8 +146,11 @@ export function createS3MediaStore({ bucketUrl, ...credentials }: S3Config): Med
     async listParts({ key, uploadId }) {
       const response = await sendRequest('GET', key, { uploadId });
       if (response.status === 404) return null;
-      const { ListPartsResult } = await parseXml(response, partListSchema);
-      return ListPartsResult.Part.map(({ PartNumber, Size, ETag }) => ({
+      const parts = (await parseXml(response, partListSchema)).ListPartsResult.Part;
+      // SeaweedFS answers with an empty list for a closed upload, and lists a resent part twice.
+      if (parts.length === 0 && !(await isUploadOpen({ key, uploadId }))) return null;
+      const uniqueParts = new Map(parts.map((part) => [part.PartNumber, part])).values();
+      return Array.from(uniqueParts, ({ PartNumber, Size, ETag }) => ({
         partNumber: PartNumber,
         sizeBytes: Size,
         etag: ETag,

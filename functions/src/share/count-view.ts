@@ -8,7 +8,7 @@ import type { SharedVideo } from './shared-video';
 // General bot lists also match curl and headless browsers, whose requests are views. These match
 // the fetchers of chat and mail apps, but not the in-app browsers of the same apps.
 const PREVIEW_AGENT_PATTERNS = [
-  /bot[-/;)]|(?:slack|twitter|telegram|discord|linkedin|face)bot/i,
+  /bot\/\d|(?:slack|twitter|telegram|discord|linkedin|face)bot/i,
   /facebookexternalhit|meta-external|Slack-ImgProxy|^WhatsApp|^Viber|^Synapse|^Mastodon/i,
   /preview|Iframely|Embedly|Cardyb|kakaotalk-scrap|Google-PageRenderer|GoogleMessages|\/web\/snippet/i,
 ];
