@@ -6,6 +6,11 @@ function subscribeToAppState(listener: () => void): () => void {
   return () => subscription.remove();
 }
 
+// At launch the state can be `unknown` although the app is on screen.
+function getIsForeground(): boolean {
+  return AppState.currentState !== 'background' && AppState.currentState !== 'inactive';
+}
+
 export function useIsForeground(): boolean {
-  return useSyncExternalStore(subscribeToAppState, () => AppState.currentState === 'active');
+  return useSyncExternalStore(subscribeToAppState, getIsForeground);
 }

@@ -42,12 +42,17 @@ export async function openMessageOptions(name) {
   fireEvent(await screen.findByRole('button', { name }), 'longPress');
 }
 
+export async function signOutInSettings() {
+  router.push('/settings');
+  await pressButton('Sign out');
+  await screen.findByText('Sign out of Briefcast?');
+  fireEvent.press(screen.getByLabelText('Sign out'));
+  await screen.findByLabelText('Invite code');
+}
+
 /** Signs out and signs in as `member` while the app keeps running. */
 export async function switchAccount(member) {
-  router.push('/settings');
-  await pressButton(/^Sign out, /);
-  await pressButton(/^Sign out$/);
-  await screen.findByLabelText('Invite code');
+  await signOutInSettings();
   router.push('/sign-in');
   await fillFields({ 'E-mail': member.email, Password: member.password });
   await pressButton('Sign in');

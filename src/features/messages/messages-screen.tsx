@@ -12,6 +12,7 @@ import { LargeTitleHeader } from '@/components/screen-header';
 
 import { ConversationRow } from './conversation-row';
 import type { ConversationSummary } from './conversation-summaries';
+import { UnreadMessagePrefetch } from './unread-message-prefetch';
 import { useConversationSummaries } from './use-conversation-summaries';
 
 export function MessagesScreen(): ReactNode {
@@ -48,6 +49,7 @@ export function MessagesScreen(): ReactNode {
           />
         }
       />
+      <UnreadMessagePrefetch summaries={list.items ?? []} />
     </Screen>
   );
 }

@@ -1,12 +1,10 @@
 import type { Message } from '@domain/documents';
-import { getConversationId } from '@domain/ids';
 
 import { useAccountSession } from '@/hooks/use-account-session';
-import { useLiveList, type LiveList } from '@/hooks/use-live-list';
-import { useServices } from '@/hooks/use-services';
-import { createMessagesQuery, MESSAGE_PAGE_SIZE } from '@/services/conversation-queries';
+import type { LiveList } from '@/hooks/use-live-list';
 
 import { buildTimeline, type TimelineEntry } from './timeline';
+import { useMessages } from './use-messages';
 import { usePendingMessages } from './use-pending-messages';
 
 export interface Timeline {
@@ -16,14 +14,8 @@ export interface Timeline {
 }
 
 export function useTimeline(otherMemberId: string): Timeline {
-  const { collections } = useServices().backend;
   const { memberId } = useAccountSession();
-  const conversationId = getConversationId(memberId, otherMemberId);
-  const messages = useLiveList(
-    ['messages', conversationId],
-    createMessagesQuery(collections, conversationId),
-    { pageSize: MESSAGE_PAGE_SIZE },
-  );
+  const messages = useMessages(otherMemberId);
   const loadedMessages = messages.items ?? [];
   const pendingMessages = usePendingMessages(
     ({ id, recipientId }) =>
