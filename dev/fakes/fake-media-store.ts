@@ -39,7 +39,7 @@ export function createFakeMediaStore(options: FakeMediaStoreOptions): FakeMediaS
     return fileStore.resolveUri('document', `fake-media-store/${storedKey}`);
   }
 
-  async function upload(
+  async function uploadFile(
     localUri: string,
     key: string,
     onProgress: (fraction: number) => void,
@@ -63,7 +63,7 @@ export function createFakeMediaStore(options: FakeMediaStoreOptions): FakeMediaS
   }
 
   return {
-    upload,
+    upload: uploadFile,
     getMode: () => mode,
     setMode(newMode) {
       mode = newMode;

@@ -43,7 +43,7 @@ async function listFiles(directoryUri: string): Promise<FileEntry[]> {
   return files;
 }
 
-async function download(
+async function downloadFile(
   url: string,
   targetUri: string,
   signal?: AbortSignal,
@@ -87,7 +87,7 @@ export function createNodeFileStore(initialRootDirectory: string): NodeFileStore
     sharedFiles,
     getSize,
     listFiles,
-    download,
+    download: downloadFile,
     uploadRange,
     resolveUri: (area, relativePath) => pathToFileURL(join(rootDirectory, area, relativePath)).href,
     getDisplayUri: async (uri) => uri,

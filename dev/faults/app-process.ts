@@ -28,7 +28,7 @@ export interface DeviceHardware {
   auth: { currentUser: { uid: string } | null };
   hooks: FaultHooks;
   /** Registers an operation that is really under way, as opposed to one that a hook holds. */
-  track<Result>(operation: Promise<Result>): Promise<Result>;
+  trackOperation<Result>(operation: Promise<Result>): Promise<Result>;
 }
 
 export interface AppProcess {
@@ -42,7 +42,7 @@ const NEVER = new Promise<never>(() => undefined);
 
 /** The app's real services on the real handlers, behind fault hooks and a kill switch. */
 export function startAppProcess(hardware: DeviceHardware): AppProcess {
-  const { server, storedValues, network, clock, auth, hooks, track } = hardware;
+  const { server, storedValues, network, clock, auth, hooks, trackOperation } = hardware;
   let isAlive = true;
 
   function runWhileAlive<Result>(operation: () => Promise<Result>): Promise<Result> {
@@ -50,7 +50,7 @@ export function startAppProcess(hardware: DeviceHardware): AppProcess {
   }
 
   function runLocally<Result>(operation: () => Promise<Result>): Promise<Result> {
-    return runWhileAlive(() => track(operation()));
+    return runWhileAlive(() => trackOperation(operation()));
   }
 
   function runOnline<Result>(request: () => Promise<Result>): Promise<Result> {
@@ -68,7 +68,7 @@ export function startAppProcess(hardware: DeviceHardware): AppProcess {
 
   const callFunction = ((name, request) => {
     const callAsUser = server.callAs(auth.currentUser && { id: auth.currentUser.uid });
-    return runOnline(() => hooks.call(name, () => track(callAsUser(name, request))));
+    return runOnline(() => hooks.call(name, () => trackOperation(callAsUser(name, request))));
   }) as CallFunction;
 
   const disk = hardware.fileStore;
@@ -78,9 +78,9 @@ export function startAppProcess(hardware: DeviceHardware): AppProcess {
     getFreeBytes: () => runLocally(() => disk.getFreeBytes()),
     move: (sourceUri, targetUri) => runLocally(() => disk.move(sourceUri, targetUri)),
     remove: (uri) => runLocally(() => disk.remove(uri)),
-    download: (...parameters) => runOnline(() => track(disk.download(...parameters))),
+    download: (...parameters) => runOnline(() => trackOperation(disk.download(...parameters))),
     uploadRange: (part) =>
-      runOnline(() => hooks.uploadPart(part, () => track(disk.uploadRange(part)))),
+      runOnline(() => hooks.uploadPart(part, () => trackOperation(disk.uploadRange(part)))),
   };
 
   return {

@@ -59,7 +59,7 @@ export async function createSimulatedDevice(
   let startedCount = 0;
   let endedCount = 0;
 
-  function track<Result>(operation: Promise<Result>): Promise<Result> {
+  function trackOperation<Result>(operation: Promise<Result>): Promise<Result> {
     startedCount += 1;
     return operation.finally(() => (endedCount += 1));
   }
@@ -70,7 +70,7 @@ export async function createSimulatedDevice(
     auth: { currentUser: { uid: memberId } } as SimulatedDevice['auth'],
     hooks: { ...NO_FAULTS },
   };
-  const hardware = { ...parts, server, network, clock, track };
+  const hardware = { ...parts, server, network, clock, trackOperation };
   let appProcess = startAppProcess(hardware);
   let session = await openAccountSession(appProcess.services, memberId, clock);
 

@@ -55,7 +55,7 @@ export function createBucketMediaStore(options: BucketMediaStoreOptions): MediaS
     });
   }
 
-  async function upload(
+  async function uploadFile(
     localUri: string,
     key: string,
     onProgress: (fraction: number) => void,
@@ -87,7 +87,7 @@ export function createBucketMediaStore(options: BucketMediaStoreOptions): MediaS
   }
 
   return {
-    upload,
+    upload: uploadFile,
     getUrl: urlCache.getUrl,
     clearUrlCache: urlCache.clear,
     async delete(key) {

@@ -37,11 +37,14 @@ export function OutboxEventNotices(): null {
     if (item.payload.type !== 'video') return null;
     const { title, videoId, recipientIds } = item.payload.draft;
     if (undeliveredIds.length > 0) {
-      const recipients = formatCount(recipientIds.length, 'recipient');
+      const recipients =
+        recipientIds.length === 1
+          ? 'its recipient'
+          : `${undeliveredIds.length} of ${recipientIds.length} recipients`;
       const openVideo = (): void =>
         router.push({ pathname: '/videos/[videoId]', params: { videoId } });
       return {
-        message: `“${title}” couldn’t be delivered to ${undeliveredIds.length} of ${recipients}.`,
+        message: `“${title}” couldn’t be delivered to ${recipients}.`,
         tone: 'error',
         action: { label: 'View', onPress: openVideo },
       };

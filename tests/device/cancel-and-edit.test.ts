@@ -163,9 +163,9 @@ describe('Edit', () => {
   });
 
   test('restores a draft that is then sent under a new id, with its files', async () => {
-    const { device, recipient, createDraft } = await setUpSender();
+    const { device, recipient, createVideoDraft } = await setUpSender();
     const { drafts, outbox } = device.session;
-    const draft = await createDraft();
+    const draft = await createVideoDraft();
     await attachDocument(device, draft.id);
     failCalls(device, 'sendVideo');
     await outbox.sendDraft(draft.id);

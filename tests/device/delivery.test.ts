@@ -131,8 +131,8 @@ describe('order', () => {
 
 describe('a double tap on Send', () => {
   test('sends a video once', async () => {
-    const { device, createDraft, readTitles } = await setUpSender();
-    const { id } = await createDraft();
+    const { device, createVideoDraft, readTitles } = await setUpSender();
+    const { id } = await createVideoDraft();
     const { outbox } = device.session;
 
     await Promise.all([outbox.sendDraft(id), outbox.sendDraft(id)]);
@@ -190,8 +190,8 @@ test('a profile video is published', async () => {
 });
 
 test('the files of a sent video move to the media cache', async () => {
-  const { device, sender, createDraft } = await setUpSender();
-  await attachDocument(device, (await createDraft()).id);
+  const { device, sender, createVideoDraft } = await setUpSender();
+  await attachDocument(device, (await createVideoDraft()).id);
   const { id, videoId, attachments } = getDrafts(device)[0]!;
 
   await device.session.outbox.sendDraft(id);
@@ -222,9 +222,9 @@ describe('accounts', () => {
   });
 
   test('drafts and queued sends stay hidden until their account signs in again', async () => {
-    const { device, sender, createDraft, sendText, readTexts } = await setUpSender();
+    const { device, sender, createVideoDraft, sendText, readTexts } = await setUpSender();
     device.setOnline(false);
-    await createDraft();
+    await createVideoDraft();
     await sendText('Later');
 
     device.auth.currentUser = { uid: (await createTestMember()).id };

@@ -20,8 +20,8 @@ import {
 afterEach(() => jest.restoreAllMocks());
 
 test('a draft reopens with all of its fields and files', async () => {
-  const { device, createDraft } = await setUpSender();
-  const { id } = await createDraft({ notes: 'Mention the permit' });
+  const { device, createVideoDraft } = await setUpSender();
+  const { id } = await createVideoDraft({ notes: 'Mention the permit' });
   await device.session.drafts.update(id, { body: 'Two permits are open.', hasShareLink: true });
   await device.session.drafts.addLink(id, 'https://example.com/plan');
   await attachDocument(device, id);
@@ -34,9 +34,9 @@ test('a draft reopens with all of its fields and files', async () => {
 });
 
 test('drafts and queued files still open after the document directory has moved', async () => {
-  const { device, createDraft, sendVideo, readTitles } = await setUpSender();
+  const { device, createVideoDraft, sendVideo, readTitles } = await setUpSender();
   device.setOnline(false);
-  const draft = await createDraft({ title: 'Draft' });
+  const draft = await createVideoDraft({ title: 'Draft' });
   await sendVideo({ title: 'Queued' });
 
   await device.fileStore.moveRoot(join(device.directory, 'container-after-update'));
@@ -58,8 +58,8 @@ describe('a crash', () => {
   test.each(crashPoints)(
     '$moment write $writeIndex of a send leaves either the draft or one delivery',
     async ({ writeIndex, moment }) => {
-      const { device, createDraft, readTitles } = await setUpSender();
-      const draft = await createDraft();
+      const { device, createVideoDraft, readTitles } = await setUpSender();
+      const draft = await createVideoDraft();
       let writeCount = 0;
       device.hooks.writeStorage = async (write) => {
         const shouldCrash = writeCount++ === writeIndex;
@@ -82,8 +82,8 @@ describe('a crash', () => {
   );
 
   test('that leaves a file without a record is cleaned up at the next launch', async () => {
-    const { device, createDraft } = await setUpSender();
-    await createDraft();
+    const { device, createVideoDraft } = await setUpSender();
+    await createVideoDraft();
     device.storedValues.clear();
 
     await device.restart();
@@ -133,8 +133,8 @@ describe('an unreadable record', () => {
 
 describe('a full disk', () => {
   test('refuses Send and keeps the draft', async () => {
-    const { device, createDraft } = await setUpSender();
-    const draft = await createDraft();
+    const { device, createVideoDraft } = await setUpSender();
+    const draft = await createVideoDraft();
     fillDisk(device);
 
     await expect(device.session.outbox.sendDraft(draft.id)).rejects.toThrow(
@@ -180,8 +180,8 @@ describe('a full disk', () => {
 
 describe('limits', () => {
   test('a fourth document is refused, also when all are added at once', async () => {
-    const { device, createDraft } = await setUpSender();
-    const { id } = await createDraft();
+    const { device, createVideoDraft } = await setUpSender();
+    const { id } = await createVideoDraft();
 
     const results = await Promise.allSettled([1, 2, 3, 4].map(() => attachDocument(device, id)));
 
@@ -192,8 +192,8 @@ describe('limits', () => {
   });
 
   test('a document that is one byte too large is refused by name', async () => {
-    const { device, createDraft } = await setUpSender();
-    const { id } = await createDraft();
+    const { device, createVideoDraft } = await setUpSender();
+    const { id } = await createVideoDraft();
     const uri = await device.copySample('site-report.pdf');
     const file = { uri, fileName: 'Plan.pdf', sizeBytes: MAX_FILE_BYTES.document + 1 };
 
@@ -207,8 +207,8 @@ describe('limits', () => {
     [{ title: 'a'.repeat(81) }, 'The title can be at most 80 characters.'],
     [{ recipientIds: [] }, REFUSAL_MESSAGES.recipientRequired],
   ])('Send refuses %j and keeps the draft', async (fields, message) => {
-    const { device, createDraft } = await setUpSender();
-    const draft = await createDraft(fields);
+    const { device, createVideoDraft } = await setUpSender();
+    const draft = await createVideoDraft(fields);
 
     await expect(device.session.outbox.sendDraft(draft.id)).rejects.toThrow(message);
 
@@ -217,9 +217,9 @@ describe('limits', () => {
 });
 
 test('erasing an account removes its records and files, and no others', async () => {
-  const { device, sender, createDraft, sendVideo } = await setUpSender();
+  const { device, sender, createVideoDraft, sendVideo } = await setUpSender();
   device.setOnline(false);
-  await createDraft();
+  await createVideoDraft();
   await sendVideo();
   const otherKey = `${getRecordKeyPrefix(`${sender.id}2`)}record`;
   device.storedValues.set(otherKey, '{}');

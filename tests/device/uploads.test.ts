@@ -27,8 +27,8 @@ const PART_BYTES = 5 * MEGABYTE;
 /** Sends a clip that an MP4 `free` box pads to four parts, and cuts the upload before the last. */
 async function setUpUploadCutAt75Percent() {
   const setup = await setUpSender();
-  const { device, createDraft } = setup;
-  const draft = await createDraft();
+  const { device, createVideoDraft } = setup;
+  const draft = await createVideoDraft();
   const uri = device.fileStore.resolveUri('document', draft.clip.path);
   const freeBox = Buffer.alloc(4 * PART_BYTES - (await device.fileStore.getSize(uri))!);
   freeBox.writeUInt32BE(freeBox.length);
@@ -54,8 +54,8 @@ async function setUpUploadCutAt75Percent() {
 
 async function setUpUploadedDraft() {
   const setup = await setUpSender();
-  const { device, sender, createDraft } = setup;
-  const draft = await createDraft();
+  const { device, sender, createVideoDraft } = setup;
+  const draft = await createVideoDraft();
   device.session.drafts.startUpload(draft.id);
   await device.waitUntilIdle();
   return { ...setup, draft, video: { ownerId: sender.id, videoId: draft.videoId } };
@@ -121,8 +121,8 @@ describe('the upload that starts in Compose', () => {
   });
 
   test('is taken over by Send without a repeated request', async () => {
-    const { device, createDraft } = await setUpSender();
-    const draft = await createDraft();
+    const { device, createVideoDraft } = await setUpSender();
+    const draft = await createVideoDraft();
     const calls = recordCalls(device);
     const releaseUploads = holdUploads(device);
     device.session.drafts.startUpload(draft.id);
@@ -157,8 +157,8 @@ describe('the upload that starts in Compose', () => {
   });
 
   test('is retried after a failure', async () => {
-    const { device, createDraft } = await setUpSender();
-    const draft = await createDraft();
+    const { device, createVideoDraft } = await setUpSender();
+    const draft = await createVideoDraft();
     failCalls(device, 'processVideo');
 
     device.session.drafts.startUpload(draft.id);
@@ -168,8 +168,8 @@ describe('the upload that starts in Compose', () => {
   });
 
   test('starts when the connection returns', async () => {
-    const { device, createDraft } = await setUpSender();
-    const draft = await createDraft();
+    const { device, createVideoDraft } = await setUpSender();
+    const draft = await createVideoDraft();
     device.setOnline(false);
     device.session.drafts.startUpload(draft.id);
 
@@ -247,8 +247,8 @@ describe('an upload that the server has purged', () => {
 });
 
 test('a send whose file has vanished fails with the cause', async () => {
-  const { device, createDraft } = await setUpSender();
-  const draft = await createDraft();
+  const { device, createVideoDraft } = await setUpSender();
+  const draft = await createVideoDraft();
   await device.fileStore.remove(device.fileStore.resolveUri('document', draft.clip.path));
 
   await device.session.outbox.sendDraft(draft.id);

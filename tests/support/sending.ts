@@ -28,7 +28,7 @@ export async function setUpSender() {
   const [sender, recipient] = await Promise.all([createTestMember(), createTestMemberWithDevice()]);
   const device = await createDeviceFor(sender);
 
-  async function createDraft(
+  async function createVideoDraft(
     fields: Partial<DraftFields> = {},
     destination: VideoDestination = { type: 'inbox' },
   ): Promise<VideoDraft> {
@@ -41,9 +41,9 @@ export async function setUpSender() {
     sender,
     recipient,
     device,
-    createDraft,
-    async sendVideo(...parameters: Parameters<typeof createDraft>): Promise<VideoDraft> {
-      const draft = await createDraft(...parameters);
+    createVideoDraft,
+    async sendVideo(...parameters: Parameters<typeof createVideoDraft>): Promise<VideoDraft> {
+      const draft = await createVideoDraft(...parameters);
       await device.session.outbox.sendDraft(draft.id);
       return draft;
     },
