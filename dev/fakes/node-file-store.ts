@@ -1,6 +1,6 @@
 import { createReadStream, createWriteStream } from 'node:fs';
 import { copyFile, mkdir, readdir, rename, rm, stat, statfs } from 'node:fs/promises';
-import { request as createRequest, type IncomingMessage } from 'node:http';
+import { request as createRequest, type Agent, type IncomingMessage } from 'node:http';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { fileURLToPath, pathToFileURL } from 'node:url';
@@ -50,7 +50,7 @@ async function downloadFile(
   onProgress?: () => void,
 ): Promise<void> {
   const response = await new Promise<IncomingMessage>((resolve, reject) => {
-    createRequest(url, { signal }, resolve).on('error', reject).end();
+    createRequest(url, { agent, signal }, resolve).on('error', reject).end();
   });
   if (response.statusCode !== 200) {
     response.resume();
@@ -61,11 +61,11 @@ async function downloadFile(
   await pipeline(response, file);
 }
 
-function uploadRange(upload: FileRangeUpload): Promise<number> {
+function uploadRange(agent: Agent | undefined, upload: FileRangeUpload): Promise<number> {
   const { uri, offset, sizeBytes, url, onProgress, signal } = upload;
   return new Promise((resolve, reject) => {
     const headers = { 'Content-Length': sizeBytes };
-    const request = createRequest(url, { method: 'PUT', headers, signal }, (response) => {
+    const request = createRequest(url, { method: 'PUT', agent, headers, signal }, (response) => {
       response.resume();
       resolve(response.statusCode ?? 0);
     }).on('error', reject);
@@ -79,7 +79,7 @@ function uploadRange(upload: FileRangeUpload): Promise<number> {
 }
 
 /** A FileStore on the computer's disk, for tests and benchmarks. It speaks plain HTTP only. */
-export function createNodeFileStore(initialRootDirectory: string): NodeFileStore {
+export function createNodeFileStore(initialRootDirectory: string, agent?: Agent): NodeFileStore {
   let rootDirectory = initialRootDirectory;
   const sharedFiles: NodeFileStore['sharedFiles'] = [];
 
