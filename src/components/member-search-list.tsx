@@ -92,7 +92,7 @@ export function MemberSearchList({
   );
 }
 
-function SelectionMark({ isSelected }: { isSelected: boolean }): ReactNode {
+export function SelectionMark({ isSelected }: { isSelected: boolean }): ReactNode {
   const colors = useColorTokens();
   return isSelected ? (
     <CircleCheck size={26} color={colors.onAccent} fill={colors.accentFill} />
