@@ -85,7 +85,7 @@ export function createSampleCamera({
         handle.stop();
       };
     }, []);
-    return renderViewfinder?.(props);
+    return settings.previewErrorMessage === null ? renderViewfinder?.(props) : null;
   }
 
   function answerDialog(permission: CapturePermission): CapturePermission {
