@@ -1,9 +1,10 @@
-import type { DocumentReference, Query, Transaction } from 'firebase-admin/firestore';
+import { FieldValue, type DocumentReference, type Transaction } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import pMap from 'p-map';
 
 import { getCollection } from '../collections';
 import type { DatabaseContext, ServerContext } from '../server-context';
+import { getManifestRef } from '../videos/video-manifest';
 import type { MultipartUpload } from './media-store';
 
 /** `media_files/{key}`, server only. It exists before its object and outlives it. */
@@ -35,8 +36,14 @@ export function getMultipartUpload({ key, upload_id }: MediaFile): MultipartUplo
   return upload_id === null ? null : { key, uploadId: upload_id };
 }
 
-function queryMediaFiles({ firestore }: DatabaseContext): Query<MediaFile, MediaFile> {
-  return getCollection<MediaFile>(firestore, COLLECTION_PATH);
+export function addMediaFile(
+  context: DatabaseContext,
+  transaction: Transaction,
+  file: MediaFile,
+): void {
+  transaction.set(getMediaFileRef(context, file.key), file);
+  const manifest = { file_keys: FieldValue.arrayUnion(file.key) };
+  transaction.set(getManifestRef(context, file.video_id), manifest, { merge: true });
 }
 
 export async function readVideoFiles(
@@ -44,8 +51,10 @@ export async function readVideoFiles(
   transaction: Transaction,
   videoId: string,
 ): Promise<MediaFile[]> {
-  const snapshot = await transaction.get(queryMediaFiles(context).where('video_id', '==', videoId));
-  return snapshot.docs.map((document) => document.data());
+  const keys = (await transaction.get(getManifestRef(context, videoId))).data()?.file_keys ?? [];
+  if (keys.length === 0) return [];
+  const snapshots = await transaction.getAll(...keys.map((key) => getMediaFileRef(context, key)));
+  return snapshots.flatMap((snapshot) => snapshot.data() ?? []);
 }
 
 /** Records the removal in `transaction`, so that it is retried until it succeeds. */
@@ -88,7 +97,7 @@ export async function removeDiscardedFiles(
 }
 
 export async function retryFileRemovals(context: ServerContext): Promise<void> {
-  const snapshot = await queryMediaFiles(context)
+  const snapshot = await getCollection<MediaFile>(context.firestore, COLLECTION_PATH)
     .where('remove_at', '<=', context.getTimeMs())
     .limit(REMOVAL_BATCH_SIZE)
     .get();

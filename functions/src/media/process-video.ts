@@ -8,7 +8,7 @@ import type { VideoKind } from '@domain/videos';
 import { defineMemberCallable } from '../callable';
 import type { ServerContext } from '../server-context';
 import { assertOwnVideo } from '../videos/own-video';
-import { discardFiles, getMediaFileRef, removeDiscardedFiles } from './media-files';
+import { addMediaFile, discardFiles, getMediaFileRef, removeDiscardedFiles } from './media-files';
 
 /** Shorter than the client's series of retries, so that one of them takes over from a dead call. */
 export const PROCESSING_DEADLINE_MS = 20_000;
@@ -42,8 +42,7 @@ function claimVideo(
     const source = sourceSnapshot.data();
     if (source?.status !== 'stored') throw createRefusal('uploadIncomplete');
 
-    const key = getVideoKey(identity);
-    transaction.set(getMediaFileRef(context, key), { ...source, key, upload_id: null });
+    addMediaFile(context, transaction, { ...source, key: video.media_key, upload_id: null });
     transaction.update(videoRef, {
       kind,
       status: 'processing',

@@ -5,7 +5,7 @@ import { defineMemberCallable } from '../callable';
 import { enforceRateLimit } from '../rate-limits/rate-limiter';
 import type { ServerContext } from '../server-context';
 import { assertOwnVideo, ensureVideo } from '../videos/own-video';
-import { getMediaFileRef, getMultipartUpload, type MediaFile } from './media-files';
+import { addMediaFile, getMediaFileRef, getMultipartUpload, type MediaFile } from './media-files';
 import type { MultipartUpload, StoredPart } from './media-store';
 import { findMissingParts } from './upload-parts';
 import { isUploadComplete, parseUploadTarget, type UploadTarget } from './upload-target';
@@ -51,11 +51,10 @@ function recordUpload(
   { uploadId }: MultipartUpload,
   sizeBytes: number,
 ): Promise<MediaFile> {
-  const fileRef = getMediaFileRef(context, key);
   return context.firestore.runTransaction(async (transaction) => {
     const [videoSnapshot, fileSnapshot] = await Promise.all([
       transaction.get(context.collections.videos.doc(videoId)),
-      transaction.get(fileRef),
+      transaction.get(getMediaFileRef(context, key)),
     ]);
     const video = videoSnapshot.data();
     assertOwnVideo(video, ownerId);
@@ -72,7 +71,7 @@ function recordUpload(
       mime: null,
       remove_at: null,
     };
-    transaction.create(fileRef, file);
+    addMediaFile(context, transaction, file);
     return file;
   });
 }

@@ -49,7 +49,7 @@ h2 { margin: 8px 4px 0; color: var(--secondary); font-size: .8125rem; font-weigh
   border-radius: 50%; background: var(--avatar); color: #fff; font-size: 17px; font-weight: 600 }
 .body { line-height: 1.5; white-space: pre-wrap; unicode-bidi: plaintext }
 .download { padding: 12px 16px; border-radius: 14px; background: var(--surface); font-size: .9375rem }
-.download a { color: var(--accent); font-weight: 600 }
+.download a { display: inline-block; color: var(--accent); font-weight: 600 }
 ul { list-style: none }
 .images { display: grid; grid-template-columns: repeat(3, 1fr); gap: 12px }
 .images a { display: block; border-radius: 12px; outline-offset: 2px }

@@ -7,6 +7,7 @@ import { DAY_MS, SHARE_TOKEN_LENGTH } from '@domain/limits';
 import type { ExpiryDays } from '@domain/share-links';
 
 import type { DatabaseContext } from '../server-context';
+import { getManifestRef } from '../videos/video-manifest';
 
 const TOKEN_ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789';
 
@@ -21,14 +22,14 @@ export function getExpiryTimeMs(context: DatabaseContext, expiryDays: ExpiryDays
 
 /** A video has at most one. It may have expired. */
 export async function readUnrevokedLink(
-  { collections }: DatabaseContext,
+  context: DatabaseContext,
   transaction: Transaction,
   videoId: string,
 ): Promise<ShareLink | undefined> {
-  const query = collections.shareLinks
-    .where('video_id', '==', videoId)
-    .where('revoked', '==', false);
-  return (await transaction.get(query.limit(1))).docs[0]?.data();
+  const token = (await transaction.get(getManifestRef(context, videoId))).data()?.share_token;
+  if (token === undefined) return undefined;
+  const link = (await transaction.get(context.collections.shareLinks.doc(token))).data();
+  return link?.revoked ? undefined : link;
 }
 
 /** Returns the new link's token. */
@@ -48,6 +49,7 @@ export function writeShareLink(
     revoked: false,
     view_count: 0,
   });
+  transaction.set(getManifestRef(context, video.id), { share_token: token }, { merge: true });
   return token;
 }
 

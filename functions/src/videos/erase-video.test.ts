@@ -82,6 +82,15 @@ describe('deleteVideo', () => {
     expect(await isObjectStored(getVideoKey(video))).toBe(false);
   });
 
+  test('removes a delivery that a later message added', async () => {
+    const colleague = await createTestMember();
+    await sendTestMessage(owner, { recipient: colleague, video: { videoId: video.videoId } });
+
+    await deleteVideo();
+
+    expect(await readDelivery(video, colleague)).toBeUndefined();
+  });
+
   test('refuses a recipient', async () => {
     await expect(deleteVideo(recipient)).rejects.toMatchObject({ reason: 'notAllowed' });
   });

@@ -1,6 +1,7 @@
-import type { Transaction } from 'firebase-admin/firestore';
+import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 
-import type { Video } from '@domain/documents';
+import type { Delivery, Video } from '@domain/documents';
+import { getDeliveryId } from '@domain/ids';
 
 import {
   discardFiles,
@@ -10,6 +11,7 @@ import {
 } from '../media/media-files';
 import type { DatabaseContext, ServerContext } from '../server-context';
 import { readUnrevokedLink } from '../share/share-links';
+import { getManifestRef } from './video-manifest';
 
 /** What a later call about a video that was never sent is told. */
 type UnsentReason = 'uploadExpired' | 'sendCancelled';
@@ -25,9 +27,12 @@ export async function prepareVideoErasure(
   unsentReason: UnsentReason = 'uploadExpired',
 ): Promise<() => MediaFile[]> {
   const { collections } = context;
-  const [deliveries, attachments, link, files] = await Promise.all([
-    transaction.get(collections.deliveries.where('video_id', '==', video.id).select()),
-    transaction.get(collections.getAttachments(video.id).select()),
+  const getDeliveryRef = (memberId: string): DocumentReference<Delivery, Delivery> =>
+    collections.deliveries.doc(getDeliveryId(video.id, memberId));
+  const [senderDelivery, attachmentRefs, link, files] = await Promise.all([
+    transaction.get(getDeliveryRef(video.owner_id)),
+    // Attachments are written only together with the video, which the caller has read.
+    collections.getAttachments(video.id).listDocuments(),
     readUnrevokedLink(context, transaction, video.id),
     readVideoFiles(context, transaction, video.id),
   ]);
@@ -40,7 +45,10 @@ export async function prepareVideoErasure(
       processing_deadline_at: null,
       refusal_reason: video.sent_at === null ? unsentReason : 'videoUnavailable',
     });
-    for (const { ref } of [...deliveries.docs, ...attachments.docs]) transaction.delete(ref);
+    const memberIds = [video.owner_id, ...(senderDelivery.data()?.recipient_ids ?? [])];
+    for (const ref of [...memberIds.map(getDeliveryRef), ...attachmentRefs])
+      transaction.delete(ref);
+    transaction.delete(getManifestRef(context, video.id));
     if (link) transaction.update(collections.shareLinks.doc(link.token), { revoked: true });
 
     // A running remux can still write its output, so the removal is repeated after it has ended.
