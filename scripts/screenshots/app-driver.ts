@@ -11,9 +11,14 @@ const LAUNCH_TIMEOUT_MS = 300_000;
 const SAFE_AREA_INSETS = { top: 54, bottom: 34 };
 const READ_MARK_FUNCTIONS = ['markVideoViewed', 'markConversationRead'];
 
-// Inter is the closest free font to a phone's system font.
+// Inter is the closest free font to a phone's system font. The switch rules give
+// react-native-web's Switch the shape that it has on iOS.
 const PHONE_STYLE = `
   * { font-family: Inter, sans-serif !important; scrollbar-width: none; outline: none !important; }
+  div:has(> input[role="switch"]) { width: 51px !important; height: 31px !important; }
+  div:has(+ div + input[role="switch"]) { height: 100% !important; border-radius: 16px !important; }
+  div:has(+ input[role="switch"]) { width: 27px !important; height: 27px !important; margin-left: 2px !important; background: white !important; }
+  div:has(+ input[role="switch"]:checked) { margin-left: -29px !important; }
   [data-testid="dev-overlay"] { display: none; }`;
 
 type AppDriver = Pick<
