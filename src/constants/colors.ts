@@ -75,6 +75,8 @@ export const MEDIA_COLORS = {
   foreground: '#FFFFFF',
   glass: 'rgba(20, 20, 22, 0.6)',
   scrim: 'rgba(0, 0, 0, 0.55)',
+  /** Under text that can lie over any part of a frame. */
+  textScrim: 'rgba(0, 0, 0, 0.75)',
   track: 'rgba(255, 255, 255, 0.35)',
   transparent: 'rgba(0, 0, 0, 0)',
 } as const;

@@ -7,7 +7,7 @@ import { getVideoKey, parseMediaKey, type VideoIdentity } from '@domain/media-ke
 
 import type { CallFunction } from './backend';
 import { DELIVERY_LIST_KEY } from './delivery-queries';
-import { removeExportedFile } from './file-export';
+import { removeExportedFiles } from './file-export';
 import type { FileStore } from './file-store';
 import type { ListData } from './live-query/live-list';
 import { getListQueryKey } from './live-query/query-keys';
@@ -38,7 +38,7 @@ export async function evictVideo(
     { ...DELIVERY_LISTS, predicate: isUnobserved },
     (list) => list && { ...list, items: list.items.filter((item) => item.video_id !== videoId) },
   );
-  await Promise.all([mediaCache.removeVideo(videoId), removeExportedFile(fileStore)]);
+  await Promise.all([mediaCache.removeVideo(videoId), removeExportedFiles(fileStore, videoId)]);
 }
 
 function getCachedDocuments<Data>(queryClient: QueryClient, collectionName: string): Data[] {

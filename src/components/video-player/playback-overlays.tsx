@@ -60,7 +60,6 @@ export function EndOverlay({ onReplay, children }: EndOverlayProps): ReactNode {
       <IconButton
         icon={RotateCcw}
         label="Replay"
-        variant="glass"
         size={CENTER_CONTROL_SIZE}
         iconSize={28}
         onPress={onReplay}
@@ -105,7 +104,7 @@ const styles = StyleSheet.create({
     gap: SPACING.lg,
     padding: SPACING.xl,
   },
-  dimmed: { backgroundColor: MEDIA_COLORS.scrim },
+  dimmed: { backgroundColor: MEDIA_COLORS.textScrim },
   pressed: { opacity: PRESSED_OPACITY },
   spinner: {
     width: CENTER_CONTROL_SIZE,

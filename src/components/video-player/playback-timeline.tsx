@@ -2,7 +2,6 @@ import { useEventListener } from 'expo';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { clamp } from 'react-native-reanimated';
 
 import { MEDIA_COLORS } from '@/constants/colors';
 import { MIN_TOUCH_TARGET, RADII, SPACING } from '@/constants/layout';
@@ -44,7 +43,7 @@ export function PlaybackTimeline({
   const durationLabel = formatVideoDuration(durationSeconds * 1000);
 
   function seekWithinClip(seconds: number): number {
-    const targetSeconds = clamp(seconds, 0, durationSeconds);
+    const targetSeconds = Math.min(Math.max(seconds, 0), durationSeconds);
     setPlayerSeconds(targetSeconds);
     playback.seekTo(targetSeconds);
     return targetSeconds;

@@ -1,4 +1,4 @@
-import { useEvent, useEventListener } from 'expo';
+import { useEventListener } from 'expo';
 import { useVideoPlayer, type VideoPlayer } from 'expo-video';
 import { useEffect, useState, type RefObject } from 'react';
 
@@ -38,15 +38,19 @@ export function usePlayback(
   positionSecondsRef: RefObject<number>,
 ): Playback {
   const player = useVideoPlayer(uri, configurePlayer);
-  const { status } = useEvent(player, 'statusChange', { status: player.status });
-  const { isPlaying } = useEvent(player, 'playingChange', { isPlaying: false });
+  const [status, setStatus] = useState(player.status);
+  const [isPlaying, setIsPlaying] = useState(false);
   const [hasEnded, setHasEnded] = useState(false);
 
+  useEventListener(player, 'statusChange', (event) => setStatus(event.status));
   useEventListener(player, 'playToEnd', () => {
     positionSecondsRef.current = 0;
     setHasEnded(true);
   });
   useEventListener(player, 'playingChange', (event) => {
+    setIsPlaying(event.isPlaying);
+    // A cached file can become ready before the status listener is attached.
+    setStatus(player.status);
     if (event.isPlaying) setHasEnded(false);
   });
   useEventListener(player, 'timeUpdate', ({ currentTime }) => {

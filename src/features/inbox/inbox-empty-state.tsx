@@ -3,8 +3,10 @@ import FilePen from 'lucide-react-native/icons/file-pen';
 import Send from 'lucide-react-native/icons/send';
 import VideoIcon from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/empty-state';
+import { SPACING } from '@/constants/layout';
 
 import type { InboxFilter } from './inbox-entries';
 
@@ -38,6 +40,14 @@ interface InboxEmptyStateProps {
 
 export function InboxEmptyState({ filter, onRecord }: InboxEmptyStateProps): ReactNode {
   return (
-    <EmptyState {...EMPTY_STATES[filter]} action={{ label: 'Record a video', onPress: onRecord }} />
+    <EmptyState
+      {...EMPTY_STATES[filter]}
+      action={{ label: 'Record a video', onPress: onRecord }}
+      style={styles.emptyState}
+    />
   );
 }
+
+const styles = StyleSheet.create({
+  emptyState: { marginTop: SPACING.xxl * 2, paddingHorizontal: SPACING.lg },
+});

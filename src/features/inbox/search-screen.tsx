@@ -20,10 +20,22 @@ import { useInboxSearch } from './use-inbox-search';
 
 const SEARCH_DELAY_MS = 200;
 
+const PROMPT_STATE = {
+  icon: Search,
+  title: 'Search your Inbox',
+  message: 'Type words from a title or a name.',
+};
+const NO_MATCH_STATE = {
+  icon: SearchX,
+  title: 'No matching videos',
+  message: 'Check the spelling or try fewer words.',
+};
+
 export function SearchScreen(): ReactNode {
   const insets = useSafeAreaInsets();
   const [searchText, setSearchText] = useState('');
   const searchWords = getSearchWords(useDebouncedValue(searchText, SEARCH_DELAY_MS));
+  const hasSearchWords = searchWords.length > 0;
   const results = useInboxSearch(searchWords);
 
   return (
@@ -38,30 +50,16 @@ export function SearchScreen(): ReactNode {
       </ScreenHeader>
       <OfflineBanner detail="Searching saved videos" style={styles.banner} />
       <KeyboardAvoidingView behavior="padding" style={styles.content}>
-        {searchWords.length === 0 ? (
-          <EmptyState
-            icon={Search}
-            title="Search your Inbox"
-            message="Type words from a title or the sender’s name."
-          />
-        ) : (
-          <PagedList
-            list={results}
-            label="Search results"
-            layout="video"
-            getKey={(delivery) => delivery.video_id}
-            renderRow={(delivery) => <DeliveryRow delivery={delivery} />}
-            errorTitle="Couldn’t search your videos"
-            emptyState={
-              <EmptyState
-                icon={SearchX}
-                title="No matching videos"
-                message="Check the spelling or try fewer words."
-              />
-            }
-            bottomInset={insets.bottom}
-          />
-        )}
+        <PagedList
+          list={hasSearchWords ? results : { ...results, items: [] }}
+          label="Search results"
+          layout="video"
+          getKey={(delivery) => delivery.video_id}
+          renderRow={(delivery) => <DeliveryRow delivery={delivery} />}
+          errorTitle="Couldn’t search your videos"
+          emptyState={<EmptyState {...(hasSearchWords ? NO_MATCH_STATE : PROMPT_STATE)} />}
+          bottomInset={insets.bottom}
+        />
       </KeyboardAvoidingView>
     </Screen>
   );

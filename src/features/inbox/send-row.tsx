@@ -1,13 +1,14 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/button';
 import { ProgressRing } from '@/components/progress-ring';
 import { VideoRow } from '@/components/video-row';
 import { VideoThumbnail } from '@/components/video-thumbnail';
 import { MEDIA_COLORS } from '@/constants/colors';
+import { SPACING } from '@/constants/layout';
 import { useOutboxRetry } from '@/hooks/use-outbox-retry';
 import { useOutboxStatus } from '@/hooks/use-outbox-status';
 import { useSenderLine } from '@/hooks/use-recipient-names';
@@ -66,6 +67,7 @@ export function SendRow({ entry: { item, draft }, onPress }: SendRowProps): Reac
             variant="text"
             size="small"
             onPress={() => retrySend(item.local_id)}
+            style={styles.retryButton}
           />
         )
       }
@@ -73,3 +75,7 @@ export function SendRow({ entry: { item, draft }, onPress }: SendRowProps): Reac
     />
   );
 }
+
+const styles = StyleSheet.create({
+  retryButton: { paddingHorizontal: SPACING.sm + 2 },
+});

@@ -8,7 +8,7 @@ import { useNetworkState } from '@/hooks/use-network-state';
 import { useServices } from '@/hooks/use-services';
 import { useUnreadDeliveries } from '@/hooks/use-unread-deliveries';
 import { useVideo } from '@/hooks/use-video';
-import { removeExportedFile } from '@/services/file-export';
+import { removeExportedFiles } from '@/services/file-export';
 import type { Delivery } from '@domain/documents';
 import { getThumbnailKey, getVideoKey } from '@domain/media-keys';
 
@@ -23,8 +23,11 @@ export function VideoCacheSync(): ReactNode {
   const unreadDeliveries = useUnreadDeliveries();
   useDeletedVideoEviction();
 
-  // This component unmounts at sign-out, which must leave none of the member's documents behind.
-  useEffect(() => () => void removeExportedFile(fileStore), [fileStore]);
+  // Exported copies last until the next launch, or until sign-out unmounts this component.
+  useEffect(() => {
+    void removeExportedFiles(fileStore);
+    return () => void removeExportedFiles(fileStore);
+  }, [fileStore]);
 
   if (!isOnline || !isWifi) return null;
   return unreadDeliveries

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { DocumentRow, LinkRow } from '@/components/attachment-rows';
 import { ImageTile } from '@/components/image-tile';
 import { ImageViewer } from '@/components/image-viewer';
-import { InlineError } from '@/components/inline-error';
 import { ListSection } from '@/components/list-section';
 import { SkeletonRows } from '@/components/skeleton-rows';
 import { SPACING } from '@/constants/layout';
@@ -12,6 +11,7 @@ import { useAttachments } from '@/hooks/use-attachments';
 import { useOpenUrl } from '@/hooks/use-open-url';
 import type { Delivery, FileAttachment } from '@domain/documents';
 
+import { SectionError } from './section-error';
 import { useOpenDocument } from './use-file-export';
 
 const MAX_SKELETON_ROW_COUNT = 3;
@@ -21,7 +21,7 @@ export function AttachmentSection({ delivery }: { delivery: Delivery }): ReactNo
   const openUrl = useOpenUrl();
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
 
-  if (error) return <InlineError message="Couldn’t load the attachments." onRetry={retry} />;
+  if (error) return <SectionError subject="the attachments" onRetry={retry} />;
   if (!attachments) {
     const rowCount = Math.min(delivery.attachment_count, MAX_SKELETON_ROW_COUNT);
     return <SkeletonRows layout="text" rowCount={rowCount} />;

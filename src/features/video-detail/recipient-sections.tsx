@@ -2,7 +2,6 @@ import { useRouter } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 
-import { InlineError } from '@/components/inline-error';
 import { ListRow } from '@/components/list-row';
 import { ListSection } from '@/components/list-section';
 import { MemberAvatar } from '@/components/member-avatar';
@@ -20,6 +19,7 @@ import { joinDetails } from '@domain/format';
 import type { Reaction } from '@domain/videos';
 
 import { REACTION_OPTIONS } from './reaction-options';
+import { SectionError } from './section-error';
 
 const COLLAPSED_ROW_COUNT = 4;
 
@@ -42,7 +42,7 @@ export function WatchedBySection({ senderDelivery }: { senderDelivery: Delivery 
 
   if (recipientIds.length === 0) return null;
   if (audience.error) {
-    return <InlineError message="Couldn’t load who has watched." onRetry={audience.retry} />;
+    return <SectionError subject="who has watched" onRetry={audience.retry} />;
   }
   if (!audience.items) {
     const rowCount = Math.min(recipientIds.length, COLLAPSED_ROW_COUNT);

@@ -7,7 +7,6 @@ import ShareIcon from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
 
 import { ConfirmationSheet } from '@/components/confirmation-sheet';
-import { InlineError } from '@/components/inline-error';
 import { ListRow } from '@/components/list-row';
 import { ListSection } from '@/components/list-section';
 import { SkeletonRows } from '@/components/skeleton-rows';
@@ -21,6 +20,7 @@ import { formatCount, joinDetails } from '@domain/format';
 import type { ExpiryDays } from '@domain/share-links';
 
 import { LinkExpirySheet } from './link-expiry-sheet';
+import { SectionError } from './section-error';
 import { useFailureSnackbar } from './use-failure-snackbar';
 import { useLinkSharing, useShareLink } from './use-share-link';
 
@@ -46,9 +46,7 @@ export function ShareLinkSection({ videoId, title }: ShareLinkSectionProps): Rea
   return (
     <>
       {state.status === 'loading' && <SkeletonRows layout="text" rowCount={1} />}
-      {state.status === 'failed' && (
-        <InlineError message="Couldn’t load the share link." onRetry={state.retry} />
-      )}
+      {state.status === 'failed' && <SectionError subject="the share link" onRetry={state.retry} />}
       {state.status === 'none' && <LinkCreation videoId={videoId} />}
       {state.status === 'expired' && <LinkCreation videoId={videoId} expiredLink={state.link} />}
       {state.status === 'active' && (

@@ -41,11 +41,11 @@ function useFileExport(runExport: () => Promise<void>, failureMessage: string): 
 export function useOpenDocument(attachment: FileAttachment): FileExport {
   const { fileStore } = useServices();
   const { mediaCache } = useAccountSession();
-  const { media_key: key, file_name: fileName, mime } = attachment;
+  const { video_id: videoId, media_key: key, file_name: fileName, mime } = attachment;
 
   return useFileExport(async () => {
     const extension = getDocumentExtension(mime) ?? 'bin';
-    const uri = await exportMediaFile(fileStore, mediaCache, { key, fileName, extension });
+    const uri = await exportMediaFile(fileStore, mediaCache, { videoId, key, fileName, extension });
     await fileStore.share(uri, mime);
   }, 'Couldn’t open the document.');
 }
@@ -56,7 +56,12 @@ export function useSaveToDevice(video: VideoOverview): FileExport {
   const { showSnackbar } = useSnackbar();
 
   return useFileExport(async () => {
-    const file = { key: getVideoKey(video), fileName: video.title, extension: 'mp4' };
+    const file = {
+      videoId: video.videoId,
+      key: getVideoKey(video),
+      fileName: video.title,
+      extension: 'mp4',
+    };
     const uri = await exportMediaFile(fileStore, mediaCache, file);
     if ((await mediaLibrary.saveVideo(uri)) === 'saved') {
       showSnackbar('Saved to your photo library');

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-const PLAYER_HEIGHT_FRACTION = 0.56;
+const PLAYER_HEIGHT_FRACTION = 0.54;
 
 /** It does not depend on the clip's shape, so the layout never shifts while a video loads. */
 export function usePlayerHeight(): number {

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
-import { InlineError } from '@/components/inline-error';
 import { MemberAvatar } from '@/components/member-avatar';
 import { MemberName } from '@/components/member-name';
 import { MIN_TOUCH_TARGET, PRESSED_OPACITY, SPACING } from '@/constants/layout';
@@ -16,6 +15,7 @@ import { getMemberName } from '@/utils/member-text';
 import type { Delivery } from '@domain/documents';
 import { joinDetails } from '@domain/format';
 
+import { SectionError } from './section-error';
 import type { VideoOverview } from './video-overview';
 
 /** "To you and Tom Lindqvist" for a recipient, and "To Priya, Tom" for the sender. */
@@ -72,7 +72,7 @@ export function VideoDescription({ overview }: { overview: VideoOverview }): Rea
           {video.body}
         </AppText>
       ) : null}
-      {error && <InlineError message="Couldn’t load the text." onRetry={retry} />}
+      {error && <SectionError subject="the text" onRetry={retry} />}
     </View>
   );
 }

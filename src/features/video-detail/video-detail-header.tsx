@@ -3,9 +3,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AppText } from '@/components/app-text';
 import { LightStatusBar } from '@/components/dark-appearance';
 import { ScreenHeader } from '@/components/screen-header';
 import { MEDIA_COLORS } from '@/constants/colors';
+import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
 import { useColorTokens } from '@/hooks/use-color-tokens';
 
 export const HEADER_HEIGHT = 58;
@@ -33,7 +35,13 @@ export function VideoDetailHeader({
       style={[
         styles.header,
         { paddingTop: insets.top },
-        isOverPlayer ? styles.transparentToTouch : { backgroundColor: colors.background },
+        isOverPlayer
+          ? styles.transparentToTouch
+          : {
+              backgroundColor: colors.background,
+              borderBottomColor: colors.separator,
+              borderBottomWidth: StyleSheet.hairlineWidth,
+            },
       ]}
     >
       {isOverPlayer && (
@@ -45,11 +53,18 @@ export function VideoDetailHeader({
           />
         </>
       )}
-      <ScreenHeader
-        title={isOverPlayer ? undefined : title}
-        variant={variant}
-        actions={children(variant)}
-      />
+      <ScreenHeader variant={variant} actions={children(variant)}>
+        {!isOverPlayer && (
+          <AppText
+            variant="headline"
+            centered
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
+            {title}
+          </AppText>
+        )}
+      </ScreenHeader>
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 type Listener = (payload?: object) => void;
@@ -82,6 +82,13 @@ export function useVideoPlayer(
   return player;
 }
 
-export function VideoView({ style }: ViewProps): ReactNode {
-  return <View testID="video-view" style={style} />;
+interface MockVideoViewProps extends ViewProps {
+  ref?: Ref<{ enterFullscreen(): Promise<void> }>;
+  nativeControls?: boolean;
+  onFullscreenEnter?(): void;
+}
+
+export function VideoView({ ref, onFullscreenEnter, ...viewProps }: MockVideoViewProps): ReactNode {
+  useImperativeHandle(ref, () => ({ enterFullscreen: async () => onFullscreenEnter?.() }));
+  return <View testID="video-view" {...viewProps} />;
 }
