@@ -1,14 +1,10 @@
 import { mkdir, readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 
-import { readDevAddresses } from '../../dev/addresses';
-import { createDevServer } from '../../dev/server/dev-server';
-import { launchChromium } from '../lib/chromium';
 import { BUILD_DIRECTORY } from '../lib/paths';
-import { isPortFree } from '../lib/prerequisites';
-import { addCleanup, runScript } from '../lib/run-script';
-import { readSeed, startSeededEnvironment } from '../lib/seeded-environment';
+import { runScript } from '../lib/run-script';
 import { writeContactSheets } from './contact-sheets';
+import { openScenarioEnvironment } from './open-environment';
 import { runScenario, type ScenarioEnvironment, type Screenshot } from './run-scenario';
 import type { Scenario } from './scenario';
 
@@ -44,19 +40,6 @@ async function loadScenarioGroups(filters: string[]): Promise<ScenarioGroup[]> {
   return groups;
 }
 
-/** Uses the environment of `npm run dev` if it is running, and otherwise starts one. */
-async function openEnvironment(): Promise<ScenarioEnvironment> {
-  const addresses = readDevAddresses();
-  const browser = await launchChromium();
-  addCleanup(() => browser.close());
-  const seed = (await isPortFree(addresses.host, addresses.ports.preview))
-    ? await startSeededEnvironment(addresses, false)
-    : await readSeed(addresses);
-  const server = createDevServer();
-  addCleanup(server.close);
-  return { addresses, browser, server, seed };
-}
-
 /** Returns the number of scenarios that failed. */
 async function runGroup(environment: ScenarioEnvironment, group: ScenarioGroup): Promise<number> {
   const directory = path.join(OUTPUT_DIRECTORY, group.feature);
@@ -81,7 +64,7 @@ async function runGroup(environment: ScenarioEnvironment, group: ScenarioGroup):
 
 runScript(async () => {
   const groups = await loadScenarioGroups(process.argv.slice(2));
-  const environment = await openEnvironment();
+  const environment = await openScenarioEnvironment();
   let failureCount = 0;
   for (const group of groups) failureCount += await runGroup(environment, group);
   if (failureCount > 0) throw new Error(`${failureCount} scenarios failed.`);
