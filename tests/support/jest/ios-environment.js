@@ -7,6 +7,7 @@ const NODE_GLOBAL_NAMES = [
   'TextDecoder',
   'URL',
   'URLSearchParams',
+  'WritableStream',
 ];
 
 /** Saves the globals that the preset replaces with native stubs, for ios-globals.js to restore. */
