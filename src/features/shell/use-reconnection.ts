@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { useEffect } from 'react';
 
@@ -6,8 +7,8 @@ import { useIsOnline } from '@/hooks/use-network-state';
 import { useServices } from '@/hooks/use-services';
 
 /**
- * Firestore cannot see the phone's network state and would wait out a backoff of up to a minute,
- * so it is switched off and on with the network.
+ * Tells react-query and Firestore the phone's network state, which neither can see. Firestore would
+ * otherwise wait out a backoff of up to a minute after the connection returns.
  */
 export function useReconnection(): void {
   const { firestore } = useServices().backend;
@@ -15,6 +16,7 @@ export function useReconnection(): void {
   const isOnline = useIsOnline();
 
   useEffect(() => {
+    onlineManager.setOnline(isOnline);
     if (isOnline) {
       void enableNetwork(firestore);
       registry.restartFailed();
