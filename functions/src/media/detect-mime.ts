@@ -10,7 +10,7 @@ import { z } from 'zod';
 import { DOCUMENT_MIME_TYPES, IMAGE_MIME_TYPES } from '@domain/attachments';
 import { MEGABYTE } from '@domain/limits';
 
-const SNIFF_LENGTH_BYTES = 4_100;
+export const SNIFF_LENGTH_BYTES = 4_100;
 // PDF readers accept a header anywhere in the first kilobyte.
 const PDF_HEADER_WINDOW_BYTES = 1_024;
 const ZIP_SIGNATURE = 'PK\x03\x04';

@@ -50,6 +50,10 @@ describe('a stored object', () => {
     expect(String(await store.read(key, { start: 2, end: 5 }))).toBe('234');
   });
 
+  test('is read to its end by a range that is longer', async () => {
+    expect(String(await store.read(key, { start: 8, end: 100 }))).toBe('89');
+  });
+
   test('is gone after a deletion, which can be repeated', async () => {
     await store.delete(key);
     await store.delete(key);

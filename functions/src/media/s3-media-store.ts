@@ -55,6 +55,21 @@ async function parseXml<Result>(response: Response, schema: z.ZodType<Result>): 
   return schema.parse(xmlParser.parse(await response.text()));
 }
 
+/** `arrayBuffer()` would hold several copies of a 100 MB body at once. */
+async function readBody(response: Response): Promise<Buffer> {
+  const body = Buffer.alloc(Number(response.headers.get('Content-Length')));
+  let offset = 0;
+  await response.body?.pipeTo(
+    new WritableStream({
+      write(chunk) {
+        body.set(chunk, offset);
+        offset += chunk.length;
+      },
+    }),
+  );
+  return body;
+}
+
 export function createS3MediaStore({ bucketUrl, ...credentials }: S3Config): MediaStore {
   const client = new AwsClient({ ...credentials, service: 's3', retries: RETRY_COUNT });
 
@@ -121,7 +136,7 @@ export function createS3MediaStore({ bucketUrl, ...credentials }: S3Config): Med
       const headers = range && { Range: `bytes=${range.start}-${range.end - 1}` };
       const response = await sendRequest('GET', key, {}, { headers });
       await assertSuccess(response);
-      return Buffer.from(await response.arrayBuffer());
+      return readBody(response);
     },
 
     async write(key, content) {

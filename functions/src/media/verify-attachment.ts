@@ -13,13 +13,13 @@ export async function getAttachmentMime(
 ): Promise<string> {
   if (file.mime !== null) return file.mime;
 
-  const [{ detectDocumentMime, detectImageMime }, bytes] = await Promise.all([
-    import('./detect-mime'),
-    mediaStore.read(file.key),
-  ]);
-  const mime = await (type === 'image'
-    ? detectImageMime(bytes)
-    : detectDocumentMime(bytes, fileName));
+  const { detectDocumentMime, detectImageMime, SNIFF_LENGTH_BYTES } = await import('./detect-mime');
+  const mime =
+    type === 'image'
+      ? await detectImageMime(
+          await mediaStore.read(file.key, { start: 0, end: SNIFF_LENGTH_BYTES }),
+        )
+      : await detectDocumentMime(await mediaStore.read(file.key), fileName);
   if (mime === null) throw createFileTypeRefusal(type, fileName);
   return mime;
 }

@@ -86,7 +86,7 @@ async function prepareFirstDelivery(
     link_view_count: hasShareLink ? 0 : null,
   };
 
-  function write(): void {
+  function addWrites(): void {
     const { collections } = context;
     const published = { title, body, reply_to: senderDelivery.reply_to, sent_at: nowMs };
     transaction.update(collections.videos.doc(video.id), published);
@@ -99,7 +99,7 @@ async function prepareFirstDelivery(
     }
     discardFiles(context, transaction, unusedFiles);
   }
-  return { title, write };
+  return { title, write: addWrites };
 }
 
 /** A member who has the video already keeps their delivery, with its viewed time and reaction. */
@@ -116,11 +116,11 @@ async function prepareFurtherDelivery(
   const addedIds = recipientIds.filter((recipientId) => !earlierIds.includes(recipientId));
   const deliveries = buildRecipientDeliveries(senderDelivery, addedIds, context.getTimeMs());
 
-  function write(): void {
+  function addWrites(): void {
     transaction.update(senderRef, { recipient_ids: [...earlierIds, ...addedIds] });
     for (const delivery of deliveries) writeDelivery(context, transaction, delivery);
   }
-  return { title: video.title, write };
+  return { title: video.title, write: addWrites };
 }
 
 /** Reads and checks everything that delivering the sender's video needs. It sends no push. */

@@ -31,13 +31,13 @@ beforeEach(async () => {
   video = await uploadTestVideo(sender, { title: 'Site visit', body: 'The pad is ready.' });
 });
 
-function send(recipients, overrides) {
+function sendVideo(recipients, overrides) {
   return callAs(sender)('sendVideo', buildSendRequest(video, recipients, overrides));
 }
 
 describe('a first send', () => {
   test('gives each recipient an unread Inbox row', async () => {
-    await send([first, second]);
+    await sendVideo([first, second]);
 
     expect(await readDelivery(video, second)).toMatchObject({
       title: 'Site visit',
@@ -51,7 +51,7 @@ describe('a first send', () => {
   });
 
   test('gives the sender a row that is already viewed', async () => {
-    await send([first]);
+    await sendVideo([first]);
 
     expect(await readDelivery(video, sender)).toMatchObject({
       viewed_at: expect.any(Number),
@@ -61,7 +61,7 @@ describe('a first send', () => {
   });
 
   test('publishes the title and text', async () => {
-    await send([first]);
+    await sendVideo([first]);
 
     expect(await readVideo(video)).toMatchObject({
       title: 'Site visit',
@@ -71,7 +71,7 @@ describe('a first send', () => {
   });
 
   test('pushes once to a recipient who is listed twice', async () => {
-    await send([first, first]);
+    await sendVideo([first, first]);
 
     expect(sentPushes.map(({ payload }) => payload)).toEqual([
       {
@@ -83,7 +83,7 @@ describe('a first send', () => {
   });
 
   test('can create a link without recipients', async () => {
-    const { shareToken } = await send([], { hasShareLink: true });
+    const { shareToken } = await sendVideo([], { hasShareLink: true });
 
     expect(await readShareLink(shareToken)).toMatchObject({
       video_id: video.videoId,
@@ -96,22 +96,22 @@ describe('a first send', () => {
 describe('a repeated send', () => {
   test('gets the same response', async () => {
     const recipients = [first, { id: 'former-member' }];
-    const response = await send(recipients, { hasShareLink: true });
+    const response = await sendVideo(recipients, { hasShareLink: true });
 
-    expect(await send(recipients, { hasShareLink: true })).toEqual(response);
+    expect(await sendVideo(recipients, { hasShareLink: true })).toEqual(response);
   });
 
   test('sends one push, also when both calls run at once', async () => {
-    await Promise.all([send([first]), send([first])]);
+    await Promise.all([sendVideo([first]), sendVideo([first])]);
 
     expect(sentPushes).toHaveLength(1);
   });
 
   test('does not bring back a video that was deleted in between', async () => {
-    await send([first]);
+    await sendVideo([first]);
     await callAs(sender)('deleteVideo', { videoId: video.videoId });
 
-    await send([first]);
+    await sendVideo([first]);
 
     expect(await readDelivery(video, first)).toBeUndefined();
   });
@@ -125,7 +125,7 @@ describe.each([
   test('is skipped and reported while the others get the video', async () => {
     const unreachable = await createUnreachableMember();
 
-    const { undeliveredIds } = await send([first, unreachable]);
+    const { undeliveredIds } = await sendVideo([first, unreachable]);
 
     expect(undeliveredIds).toEqual([unreachable.id]);
     expect(await readDelivery(video, unreachable)).toBeUndefined();
@@ -133,7 +133,7 @@ describe.each([
   });
 
   test('makes the send undeliverable if nobody else is left', async () => {
-    await expect(send([await createUnreachableMember()])).rejects.toMatchObject({
+    await expect(sendVideo([await createUnreachableMember()])).rejects.toMatchObject({
       reason: 'undeliverable',
     });
   });
@@ -143,7 +143,7 @@ describe('a reply', () => {
   test('records the original and its owner', async () => {
     const { videoId } = await sendTestVideo(first, { recipients: [sender] });
 
-    await send([first], { replyTo: videoId });
+    await sendVideo([first], { replyTo: videoId });
 
     expect(await readDelivery(video, first)).toMatchObject({
       reply_to: videoId,
@@ -155,7 +155,7 @@ describe('a reply', () => {
     const { videoId } = await sendTestVideo(first, { recipients: [sender] });
     await callAs(first)('deleteVideo', { videoId });
 
-    await send([first], { replyTo: videoId });
+    await sendVideo([first], { replyTo: videoId });
 
     expect(await readDelivery(video, first)).toBeDefined();
   });
@@ -163,7 +163,7 @@ describe('a reply', () => {
   test('is refused for a video that the sender may not see', async () => {
     const { videoId } = await sendTestVideo(first, { recipients: [second] });
 
-    await expect(send([first], { replyTo: videoId })).rejects.toMatchObject({
+    await expect(sendVideo([first], { replyTo: videoId })).rejects.toMatchObject({
       reason: 'notAllowed',
     });
   });
@@ -171,7 +171,7 @@ describe('a reply', () => {
 
 describe('the send is refused', () => {
   test('to the sender', async () => {
-    await expect(send([sender])).rejects.toMatchObject({ reason: 'recipientIsSender' });
+    await expect(sendVideo([sender])).rejects.toMatchObject({ reason: 'recipientIsSender' });
   });
 
   test('for another member’s video', async () => {
@@ -185,13 +185,15 @@ describe('the send is refused', () => {
   test('for a profile video', async () => {
     video = await uploadTestVideo(sender, { kind: 'profile' });
 
-    await expect(send([first])).rejects.toMatchObject({ reason: 'profileVideoNotSendable' });
+    await expect(sendVideo([first])).rejects.toMatchObject({ reason: 'profileVideoNotSendable' });
   });
 
   test('for a video that has not been processed', async () => {
     const { videoId } = await uploadSource(sender, await createMp4());
 
-    await expect(send([first], { videoId })).rejects.toMatchObject({ reason: 'videoNotReady' });
+    await expect(sendVideo([first], { videoId })).rejects.toMatchObject({
+      reason: 'videoNotReady',
+    });
   });
 
   test('past the rate limit', async () => {
@@ -199,6 +201,6 @@ describe('the send is refused', () => {
     const { reference } = getRateLimitCounter(testContext, 'send', sender.id);
     await reference.set({ count: RATE_LIMITS.send });
 
-    await expect(send([first])).rejects.toMatchObject({ reason: 'rateLimited' });
+    await expect(sendVideo([first])).rejects.toMatchObject({ reason: 'rateLimited' });
   });
 });
