@@ -69,10 +69,10 @@ export function createMediaUrlCache(callFunction: CallFunction, clock: Clock): M
     }
   }
 
-  function clear(): void {
+  function clearUrls(): void {
     batchesByKey.clear();
     openBatch = null;
   }
 
-  return { getUrl, clear };
+  return { getUrl, clear: clearUrls };
 }
