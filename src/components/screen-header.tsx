@@ -10,6 +10,9 @@ import { useGoBack } from '@/hooks/use-go-back';
 import { AppText } from './app-text';
 import { IconButton } from './icon-button';
 
+/** Fits two icon buttons. */
+const SIDE_WIDTH = MIN_TOUCH_TARGET * 2 + SPACING.sm;
+
 interface LargeTitleHeaderProps {
   title: string;
   actions?: ReactNode;
@@ -49,11 +52,11 @@ export function ScreenHeader({
   children,
 }: ScreenHeaderProps): ReactNode {
   const goBack = useGoBack();
-  const sideStyle = children ? styles.side : [styles.side, styles.balancedSide];
+  const isTitleCentered = !children;
 
   return (
     <View style={[styles.header, style]}>
-      <View style={sideStyle}>
+      <View style={[styles.side, isTitleCentered && styles.centeringStart]}>
         <IconButton
           icon={navigation === 'back' ? ChevronLeft : X}
           label={navigation === 'back' ? 'Back' : 'Close'}
@@ -62,7 +65,7 @@ export function ScreenHeader({
         />
       </View>
       {children ? <View style={styles.fill}>{children}</View> : null}
-      {title && !children ? (
+      {title && isTitleCentered ? (
         <AppText
           role="heading"
           variant="headline"
@@ -73,7 +76,9 @@ export function ScreenHeader({
           {title}
         </AppText>
       ) : null}
-      <View style={[sideStyle, styles.actions]}>{actions}</View>
+      <View style={[styles.side, styles.actions, isTitleCentered && styles.centeringEnd]}>
+        {actions}
+      </View>
     </View>
   );
 }
@@ -91,8 +96,14 @@ const styles = StyleSheet.create({
   largeHeader: { minHeight: 64, paddingTop: 10 },
   fill: { flex: 1 },
   side: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, pointerEvents: 'box-none' },
-  // Equal bases center the title for as long as the actions are no wider than 96 pt.
-  balancedSide: { flexGrow: 1, flexShrink: 0, minWidth: MIN_TOUCH_TARGET * 2 + SPACING.sm },
+  // Equal widths center the title. When space is short, the start side shrinks before the title.
+  centeringStart: {
+    flexGrow: 1,
+    flexShrink: 1000,
+    flexBasis: SIDE_WIDTH,
+    minWidth: MIN_TOUCH_TARGET,
+  },
+  centeringEnd: { flexGrow: 1, flexShrink: 0, minWidth: SIDE_WIDTH },
   actions: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
 });

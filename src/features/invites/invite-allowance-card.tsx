@@ -28,7 +28,7 @@ export function InviteAllowanceCard({ invitesLeft }: { invitesLeft: number }): R
       <AppText variant="subhead" color="textSecondary">
         {invitesLeft === 0
           ? REFUSAL_MESSAGES.noInvitesLeft
-          : `Each code works once and expires after ${INVITE_LIFETIME_DAYS} days.`}
+          : `Each code works once and lasts ${INVITE_LIFETIME_DAYS} days.`}
       </AppText>
     </View>
   );

@@ -42,7 +42,7 @@ export function ResetPasswordScreen(): ReactNode {
 
   return (
     <FormScreen header={<ScreenHeader />} horizontalMargin={FORM_MARGIN}>
-      <PageHeading title="Reset password" message="We’ll e-mail you a link to choose a new one." />
+      <PageHeading title="Reset password" message="We’ll e-mail you a reset link." />
       <EmailField
         control={control}
         name="email"

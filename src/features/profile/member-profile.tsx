@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useRouter } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -19,11 +20,15 @@ import { IconButton } from '@/components/icon-button';
 import { ReportSheet } from '@/components/report-sheet';
 import { Screen, ScreenFooter } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
+import { MEDIA_COLORS } from '@/constants/colors';
 import { BUTTON_HEIGHT, FORM_MARGIN, SPACING } from '@/constants/layout';
 import { useMemberBlock } from '@/hooks/use-member-block';
 
 import { OrganizationLabel } from './organization-label';
 import { ProfileHero } from './profile-hero';
+
+const MAX_LARGE_NAME_LENGTH = 28;
+const HEADER_SCRIM_HEIGHT = 64;
 
 export function MemberProfile({ member }: { member: Member }): ReactNode {
   const insets = useSafeAreaInsets();
@@ -36,7 +41,10 @@ export function MemberProfile({ member }: { member: Member }): ReactNode {
       <ScrollView bounces={false}>
         <ProfileHero member={member} />
         <View style={styles.details}>
-          <AppText role="heading" variant="largeTitle">
+          <AppText
+            role="heading"
+            variant={member.display_name.length > MAX_LARGE_NAME_LENGTH ? 'title' : 'largeTitle'}
+          >
             {member.display_name}
           </AppText>
           {member.title ? <AppText color="textSecondary">{member.title}</AppText> : null}
@@ -44,6 +52,10 @@ export function MemberProfile({ member }: { member: Member }): ReactNode {
           {member.bio ? <AppText style={styles.bio}>{member.bio}</AppText> : null}
         </View>
       </ScrollView>
+      <LinearGradient
+        colors={[MEDIA_COLORS.scrim, MEDIA_COLORS.transparent]}
+        style={[styles.header, styles.scrim, { height: insets.top + HEADER_SCRIM_HEIGHT }]}
+      />
       <ScreenHeader
         variant="glass"
         style={[styles.header, { top: insets.top }]}
@@ -117,6 +129,7 @@ function ContactActions({ member }: { member: Member }): ReactNode {
 
 const styles = StyleSheet.create({
   header: { position: 'absolute', left: 0, right: 0 },
+  scrim: { top: 0, pointerEvents: 'none' },
   details: { gap: 2, paddingHorizontal: FORM_MARGIN, paddingBottom: SPACING.lg },
   bio: { marginTop: SPACING.md },
   footer: { paddingHorizontal: FORM_MARGIN },

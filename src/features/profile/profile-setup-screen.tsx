@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FormScreen } from '@/components/form-screen';
 import { PageHeading } from '@/components/page-heading';
@@ -12,18 +12,16 @@ import { useProfileForm } from './use-profile-form';
 export function ProfileSetupScreen(): ReactNode {
   const form = useProfileForm();
   return (
-    <FormScreen
-      horizontalMargin={FORM_MARGIN}
-      contentStyle={styles.content}
-      footer={<SaveProfileButton form={form} />}
-    >
+    <FormScreen horizontalMargin={FORM_MARGIN} footer={<SaveProfileButton form={form} />}>
+      <View style={styles.signOut}>
+        <SignOutButton variant="text" size="small" />
+      </View>
       <PageHeading title="Introduce yourself" message="This is what other members see." />
       <ProfileFields form={form} />
-      <SignOutButton variant="text" size="small" />
     </FormScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: SPACING.lg },
+  signOut: { alignItems: 'flex-end', marginBottom: -SPACING.md },
 });

@@ -62,7 +62,7 @@ export function DeleteAccountScreen(): ReactNode {
           icon={Video}
           tileColor="accent"
           title="Your profile and videos are deleted"
-          subtitle="Also from the Inbox of everyone who received them."
+          subtitle="They leave every recipient’s Inbox too."
         />
         <ListRow
           icon={Link}
@@ -74,7 +74,7 @@ export function DeleteAccountScreen(): ReactNode {
           icon={MessageCircle}
           tileColor="textSecondary"
           title="Your messages lose your name"
-          subtitle={`They stay in conversations, from “${FORMER_MEMBER_NAME}”.`}
+          subtitle={`They stay, shown as from “${FORMER_MEMBER_NAME}”.`}
         />
       </ListSection>
       <FormTextField

@@ -15,7 +15,7 @@ export function DeletionProgress({ canSignOut }: { canSignOut: boolean }): React
       <EmptyState
         icon={Trash}
         title="Deleting your account"
-        message="This can take a few minutes. Once it has started, it finishes even if you close the app."
+        message="This can take a few minutes. Once started, it finishes even if you close the app."
       >
         <ActivityIndicator
           aria-label="Deleting"

@@ -44,7 +44,7 @@ export function NotificationSettings(): ReactNode {
       {permission === 'denied' && (
         <ListRow
           title="Open Settings"
-          subtitle="Notifications are off for Briefcast on this phone."
+          subtitle="Notifications are off on this phone."
           icon={BellOff}
           tileColor="warning"
           chevron
