@@ -13,24 +13,46 @@ function compareNames(first: Member, second: Member): number {
   return first.sort_name.localeCompare(second.sort_name);
 }
 
-/** The other members who match `searchText`, or all of them if it is blank. */
-export function useMemberSearch(searchText: string): LiveList<Member> {
+function useDirectory(searchWords: string[] | null): LiveList<Member> {
   const { collections } = useServices().backend;
+  return useLiveList(
+    ['directory', searchWords],
+    searchWords && createDirectoryQuery(collections, searchWords),
+    { pageSize: MEMBER_PAGE_SIZE, isPersisted: searchWords?.length === 0 },
+  );
+}
+
+function getSearchResults(
+  searchWords: string[],
+  results: LiveList<Member>,
+  directory: LiveList<Member>,
+): Member[] | undefined {
+  // Text with no letter or digit matches nobody.
+  if (searchWords.length === 0) {
+    return [];
+  }
+  if (results.items) {
+    // Sorting several pages would move rows while the member scrolls.
+    const isSinglePage = results.items.length < MEMBER_PAGE_SIZE;
+    return isSinglePage ? [...results.items].sort(compareNames) : results.items;
+  }
+  // Until the database answers, and offline, the loaded part of the directory gives the matches.
+  const loadedMatches = directory.items?.filter(({ search_terms }) =>
+    searchWords.every((word) => search_terms[word] === true),
+  );
+  return loadedMatches?.length ? loadedMatches : undefined;
+}
+
+/** The other members who match `searchText`, or all of them if it is empty. */
+export function useMemberSearch(searchText: string): LiveList<Member> {
   const { memberId } = useAccountSession();
   const searchWords = getSearchWords(searchText);
-  const isBrowsing = searchText.trim() === '';
-  const list = useLiveList(
-    ['directory', searchWords],
-    createDirectoryQuery(collections, searchWords),
-    { pageSize: MEMBER_PAGE_SIZE, isPersisted: searchWords.length === 0, keepsPreviousItems: true },
-  );
+  const directory = useDirectory([]);
+  const results = useDirectory(searchWords.length > 0 ? searchWords : null);
 
-  // Text with no letter or digit matches nobody.
-  if (!isBrowsing && searchWords.length === 0) {
-    return { ...list, items: [], hasMore: false, isLoadingMore: false };
-  }
-  const members = list.items?.filter(({ id }) => id !== memberId);
-  // Sorting several pages of results would move rows while the member scrolls.
-  const isSinglePage = (list.items?.length ?? 0) < MEMBER_PAGE_SIZE;
-  return { ...list, items: !isBrowsing && isSinglePage ? members?.sort(compareNames) : members };
+  const list =
+    searchText === ''
+      ? directory
+      : { ...results, items: getSearchResults(searchWords, results, directory) };
+  return { ...list, items: list.items?.filter(({ id }) => id !== memberId) };
 }
