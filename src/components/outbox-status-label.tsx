@@ -14,7 +14,13 @@ import { Button } from './button';
 
 const ICON_SIZE = 14;
 
-export function OutboxStatusLabel({ item }: { item: OutboxItem }): ReactNode {
+interface OutboxStatusLabelProps {
+  item: OutboxItem;
+  /** Replaces the generic label of a failed item with the cause. */
+  showsFailureReason?: boolean;
+}
+
+export function OutboxStatusLabel({ item, showsFailureReason }: OutboxStatusLabelProps): ReactNode {
   const colors = useColorTokens();
   const retryItem = useOutboxRetry();
   const { phase, label } = useOutboxStatus(item);
@@ -26,7 +32,7 @@ export function OutboxStatusLabel({ item }: { item: OutboxItem }): ReactNode {
       {hasFailed && <CircleAlert size={ICON_SIZE} color={colors[color]} />}
       {phase === 'offline' && <Clock size={ICON_SIZE} color={colors[color]} />}
       <AppText variant="footnote" color={color} tabular style={styles.label}>
-        {label}
+        {(showsFailureReason && item.failure_message) || label}
       </AppText>
       {hasFailed && (
         <Button

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SCREEN_MARGIN, SPACING } from '@/constants/layout';
 import { useColorTokens } from '@/hooks/use-color-tokens';
@@ -12,6 +12,9 @@ import { ListCell } from './list-section';
 import { OfflineBanner } from './offline-banner';
 import { SectionHeader } from './section-header';
 import { SkeletonRows } from './skeleton-rows';
+
+// FlashList's empty component cannot flex, so this height centers the empty and error states.
+const PLACEHOLDER_HEIGHT_RATIO = 0.62;
 
 export type PagedListSource<Item> = Pick<LiveList<Item>, 'items' | 'error' | 'retry'> &
   Partial<Pick<LiveList<Item>, 'loadMore' | 'isLoadingMore'>>;
@@ -43,6 +46,7 @@ interface PagedListProps<Item> {
 export function PagedList<Item>({ listRef, ...props }: PagedListProps<Item>): ReactNode {
   const { list, getKey, renderRow, layout, header, title, offlineDetail, bottomInset = 0 } = props;
   const colors = useColorTokens();
+  const { height: windowHeight } = useWindowDimensions();
   const items = list.items ?? [];
   const isGrouped = layout === 'member' || layout === 'text';
 
@@ -87,7 +91,11 @@ export function PagedList<Item>({ listRef, ...props }: PagedListProps<Item>): Re
           )}
         </>
       }
-      ListEmptyComponent={<View style={styles.placeholder}>{renderPlaceholder()}</View>}
+      ListEmptyComponent={
+        <View style={{ minHeight: windowHeight * PLACEHOLDER_HEIGHT_RATIO }}>
+          {renderPlaceholder()}
+        </View>
+      }
       ListFooterComponent={
         list.isLoadingMore ? (
           <ActivityIndicator
@@ -117,6 +125,5 @@ const styles = StyleSheet.create({
   banner: { marginBottom: SPACING.md },
   title: { paddingTop: SPACING.xs },
   card: { paddingBottom: SPACING.sm },
-  placeholder: { minHeight: 400 },
   spinner: { padding: SPACING.lg },
 });

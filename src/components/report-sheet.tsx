@@ -73,7 +73,7 @@ export function ReportSheet({ subject, onClose }: ReportSheetProps): ReactNode {
       visible={subject !== null}
       onClose={closeUnlessPending}
       title={`Report this ${subject?.type}`}
-      message="Only the people who run Briefcast will see your report."
+      message="Only Briefcast’s moderators will see it."
     >
       <ListSection>
         {REPORT_REASONS.map((reason) => (

@@ -55,7 +55,7 @@ export function ConversationFooter({
           </ListSection>
         )}
         <AppText variant="subhead" color="textSecondary" centered style={styles.notice}>
-          This member has left Briefcast, so you can’t reply.
+          You can’t reply to a member who has left.
         </AppText>
       </ScreenFooter>
     );
@@ -64,7 +64,7 @@ export function ConversationFooter({
     return (
       <ScreenFooter>
         <AppText variant="subhead" color="textSecondary" centered style={styles.notice}>
-          {`You blocked ${getMemberName(otherMember)}. Their messages don’t reach you.`}
+          {`You blocked ${getMemberName(otherMember)}.`}
         </AppText>
         <Button
           label="Unblock"

@@ -68,6 +68,7 @@ export const ConversationRow = memo(function ConversationRow(
             variant="footnote"
             color={sendState === 'failed' ? 'accent' : 'textSecondary'}
             maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            style={styles.time}
           >
             {sendState === 'failed' ? SEND_STATE_LABELS.failed : time}
           </AppText>
@@ -106,5 +107,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.sm,
   },
+  time: { flexShrink: 0 },
   preview: { flex: 1, textAlign: 'left' },
 });

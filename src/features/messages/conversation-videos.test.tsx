@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { getAccountKeyPrefix } from '@/services/account-storage/storage-keys';
+
 import {
   createMemberPair,
   getComposerText,
@@ -9,6 +11,7 @@ import {
 } from '../../../tests/support/conversation-screen';
 import { fillFields, pressButton } from '../../../tests/support/form-actions';
 import { readMessages } from '../../../tests/support/stored-documents';
+import { createTestDevice } from '../../../tests/support/test-device';
 import { callAs, sendTestMessage, sendTestVideo } from '../../../tests/support/test-server';
 import { waitUntil } from '../../../tests/support/wait-until';
 
@@ -51,6 +54,22 @@ test('another member’s video is not offered', async () => {
   await openSentVideos();
 
   expect(await screen.findByText('No videos yet')).toBeOnTheScreen();
+});
+
+test('a message with another member’s video is refused and keeps its text', async () => {
+  const { videoId } = await sendTestVideo(maya, { title: 'Menu', recipients: [alex] });
+  const device = createTestDevice();
+  await device.storage.setItem(
+    `${getAccountKeyPrefix(alex.id)}unsent-message/${maya.id}`,
+    JSON.stringify({ text: '', videoId }),
+  );
+  await openConversation(alex, maya, { device });
+  await screen.findByRole('button', { name: 'Remove video' });
+
+  await submitMessage('Have a look');
+
+  expect(await screen.findByText('You can only send your own videos.')).toBeOnTheScreen();
+  expect(screen.getByText('Have a look')).toBeOnTheScreen();
 });
 
 test('a removed video is not sent', async () => {

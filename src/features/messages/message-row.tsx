@@ -60,12 +60,7 @@ export const MessageRow = memo(function MessageRow({
             onShowOptions={showOptions}
           />
         )}
-        {outboxItem?.failure_message && (
-          <AppText role="alert" variant="footnote" color="textSecondary" style={styles.failure}>
-            {outboxItem.failure_message}
-          </AppText>
-        )}
-        {isPending && outboxItem && <OutboxStatusLabel item={outboxItem} />}
+        {isPending && outboxItem && <OutboxStatusLabel item={outboxItem} showsFailureReason />}
         {(receipt === 'sent' || receipt === 'read') && (
           <AppText variant="footnote" color="textSecondary">
             {readAt === null ? 'Sent' : `Read ${formatDayAndTime(readAt)}`}
@@ -81,7 +76,6 @@ const styles = StyleSheet.create({
   groupContinuation: { paddingTop: SPACING.xs },
   day: { paddingTop: SPACING.xs, paddingBottom: SPACING.md },
   message: { gap: SPACING.xs },
-  failure: { textAlign: 'right' },
   own: { alignItems: 'flex-end', marginStart: '15%' },
   incoming: { alignItems: 'flex-start', marginEnd: '15%' },
 });

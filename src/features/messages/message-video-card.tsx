@@ -20,8 +20,8 @@ import type { VideoDraft } from '@/services/drafts/draft-types';
 import { BUBBLE_RADIUS } from './bubble-layout';
 import { VIDEO_DELETED_LABEL } from './message-text';
 
-const CARD_WIDTH = 200;
-const THUMBNAIL_HEIGHT = 250;
+const CARD_WIDTH = 208;
+const THUMBNAIL_HEIGHT = 260;
 
 interface CardContent {
   title: string;

@@ -40,7 +40,7 @@ test('rows show the last message and the unread count, newest first', async () =
 
   await waitUntil(() => {
     const rows = screen.getAllByRole('button', { name: /^(Maya|Tom)/ });
-    expect(rows).toHaveLength(2);
+    expect(rows.length).toBe(2);
     expect(rows[0]).toHaveAccessibleName(/^Maya Okafor, 2 unread, Can you confirm\?/);
     expect(rows[1]).toHaveAccessibleName(/^Tom Lindqvist, You: See you there/);
   });

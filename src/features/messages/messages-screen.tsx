@@ -44,7 +44,7 @@ export function MessagesScreen(): ReactNode {
           <EmptyState
             icon={MessageCircle}
             title="No conversations"
-            message="Write to a colleague, or send them a video."
+            message="Send a colleague a note or a video."
             action={{ label: 'Find a member', onPress: startConversation }}
           />
         }

@@ -46,7 +46,7 @@ export function OrganizationInvitesScreen(): ReactNode {
           <EmptyState
             icon={Ticket}
             title="No open codes"
-            message={`Whoever joins with one of these codes becomes a verified member of ${organization}.`}
+            message={`Each code adds one verified member to ${organization}.`}
           />
         }
       />

@@ -47,7 +47,7 @@ export function OrganizationScreen(): ReactNode {
             <ListRow
               title={admin.organization ?? ''}
               titleAccessory={<VerifiedMark />}
-              subtitle="Admins can’t see members’ videos or messages."
+              subtitle="You’re an admin"
               icon={Building2}
               tileColor="blue"
               emphasized
