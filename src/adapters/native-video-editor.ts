@@ -122,7 +122,7 @@ async function getScaleOption(uri: string): Promise<{ width?: number; height?: n
   return { [width < height ? 'width' : 'height']: VIDEO_SHORT_EDGE_PIXELS };
 }
 
-async function convert(uri: string): Promise<string> {
+async function convertVideo(uri: string): Promise<string> {
   const scaleOption = await getScaleOption(uri);
   const { outputPath } = await compress(uri, { ...scaleOption, bitrate: VIDEO_BITS_PER_SECOND });
   return moveOutputToCache(outputPath);
@@ -133,6 +133,6 @@ export const nativeVideoEditor: VideoEditor = {
   detectCodec,
   trim: trimEnd,
   openTrimEditor,
-  convert,
+  convert: convertVideo,
   createThumbnail,
 };

@@ -12,7 +12,6 @@ import { Chip } from '@/components/chip';
 import { FormTextField } from '@/components/form-text-field';
 import { InlineError } from '@/components/inline-error';
 import { SPACING } from '@/constants/layout';
-import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
 import type { DeviceTask } from '@/hooks/use-device-task';
 import type { VideoDraft } from '@/services/drafts/draft-types';
 
@@ -20,6 +19,9 @@ import { ChipGroup } from './chip-group';
 import { ClipPreview } from './clip-preview';
 import { TransferError } from './transfer-error';
 import type { DraftForm } from './use-draft-form';
+
+/** On a narrower screen, or with larger text, the fields go below the preview. */
+const MIN_SIDE_BY_SIDE_WIDTH = 340;
 
 interface ClipSectionProps {
   draft: VideoDraft;
@@ -30,7 +32,8 @@ interface ClipSectionProps {
 /** The preview, the title and text beside it, and the tools that change them. */
 export function ClipSection({ draft, form, trimClip }: ClipSectionProps): ReactNode {
   const router = useRouter();
-  const hasLargeText = useWindowDimensions().fontScale > MAX_COMPACT_FONT_SCALE;
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForFields = width / fontScale >= MIN_SIDE_BY_SIDE_WIDTH;
   const body = useWatch({ control: form.control, name: 'body' });
   const notes = draft.notes.trim();
   const isTrimming = trimClip.status === 'pending';
@@ -45,38 +48,45 @@ export function ClipSection({ draft, form, trimClip }: ClipSectionProps): ReactN
     router.navigate({ pathname: '/record', params: { draftId: draft.id } });
   }
 
+  const fields = (
+    <View style={styles.fields}>
+      <FormTextField
+        control={form.control}
+        name="title"
+        label="Title"
+        placeholder="What’s it about?"
+        characterLimit={MAX_TEXT_LENGTHS.title}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('body')}
+      />
+      <FormTextField
+        control={form.control}
+        name="body"
+        label="Text"
+        placeholder="Optional"
+        characterLimit={MAX_TEXT_LENGTHS.body}
+        multiline
+      />
+    </View>
+  );
+  const tools = (
+    <ChipGroup>
+      <Chip label="Trim" icon={Scissors} disabled={isTrimming} onPress={trimClip.run} />
+      <Chip label="Retake" icon={RotateCcw} disabled={isTrimming} onPress={openRetake} />
+      {!body.includes(notes) && (
+        <Chip label="Notes to text" icon={NotebookText} onPress={appendNotesToBody} />
+      )}
+    </ChipGroup>
+  );
+
   return (
     <>
-      <View style={[styles.summary, !hasLargeText && styles.sideBySide]}>
+      <View style={styles.row}>
         <ClipPreview draft={draft} />
-        <View style={[styles.fields, !hasLargeText && styles.fill]}>
-          <FormTextField
-            control={form.control}
-            name="title"
-            label="Title"
-            placeholder="What’s it about?"
-            characterLimit={MAX_TEXT_LENGTHS.title}
-            returnKeyType="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => form.setFocus('body')}
-          />
-          <FormTextField
-            control={form.control}
-            name="body"
-            label="Text"
-            placeholder="Optional"
-            characterLimit={MAX_TEXT_LENGTHS.body}
-            multiline
-          />
-        </View>
+        <View style={styles.fill}>{hasRoomForFields ? fields : tools}</View>
       </View>
-      <ChipGroup>
-        <Chip label="Trim" icon={Scissors} disabled={isTrimming} onPress={trimClip.run} />
-        <Chip label="Retake" icon={RotateCcw} disabled={isTrimming} onPress={openRetake} />
-        {!body.includes(notes) && (
-          <Chip label="Notes to text" icon={NotebookText} onPress={appendNotesToBody} />
-        )}
-      </ChipGroup>
+      {hasRoomForFields ? tools : fields}
       {trimClip.status === 'failed' && <InlineError message={trimClip.message} />}
       <TransferError draftId={draft.id} transferId={draft.videoId} />
     </>
@@ -84,8 +94,7 @@ export function ClipSection({ draft, form, trimClip }: ClipSectionProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: SPACING.md },
-  sideBySide: { flexDirection: 'row', alignItems: 'flex-start' },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
   fields: { gap: SPACING.sm },
   fill: { flex: 1 },
 });

@@ -35,6 +35,7 @@ export function DraftEditor({ draft, wasInterrupted }: DraftEditorProps): ReactN
   const trimClip = useTrimClip(draft);
   const addAttachments = useAddAttachments(draft);
   const [isClosing, setIsClosing] = useState(false);
+  const [interruptedClipPath] = useState(wasInterrupted ? draft.clip.path : null);
   useDraftUpload(draft.id);
 
   // A send during either task would go out with the untrimmed clip or without the picked files.
@@ -69,7 +70,7 @@ export function DraftEditor({ draft, wasInterrupted }: DraftEditorProps): ReactN
       }
     >
       <OfflineBanner detail="Sends when you’re back online" />
-      {wasInterrupted && <InterruptedRecordingBanner />}
+      {draft.clip.path === interruptedClipPath && <InterruptedRecordingBanner />}
       <ClipSection draft={draft} form={form} trimClip={trimClip} />
       <RecipientSection draft={draft} form={form} />
       <AttachmentSection

@@ -6,7 +6,7 @@ import { Button } from '@/components/button';
 import { InlineError } from '@/components/inline-error';
 import { ListRow } from '@/components/list-row';
 import { ListSection } from '@/components/list-section';
-import { MemberSearchList } from '@/components/member-search-list';
+import { MemberSearchList, SelectionMark } from '@/components/member-search-list';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { SCREEN_MARGIN, SPACING } from '@/constants/layout';
@@ -29,6 +29,18 @@ export function RecipientPicker({ visible, selection, onClose }: RecipientPicker
   const selectedCount = selection.ids.length;
   const errorMessage =
     selection.limitMessage ?? (addOrganization.error && getErrorMessage(addOrganization.error));
+  const colleagueIds = addOrganization.data;
+  const isOrganizationSelected = colleagueIds?.every((id) => selection.ids.includes(id)) ?? false;
+
+  function toggleMember(memberId: string): void {
+    if (selection.ids.includes(memberId)) selection.remove([memberId]);
+    else selection.add([memberId]);
+  }
+
+  function toggleOrganization(): void {
+    if (colleagueIds && isOrganizationSelected) selection.remove(colleagueIds);
+    else addOrganization.mutate();
+  }
 
   return (
     <Modal
@@ -47,29 +59,24 @@ export function RecipientPicker({ visible, selection, onClose }: RecipientPicker
         {errorMessage ? <InlineError message={errorMessage} style={styles.error} /> : null}
         <MemberSearchList
           selectedIds={selection.ids}
-          onPressMember={({ id }) => selection.toggle(id)}
+          onPressMember={({ id }) => toggleMember(id)}
           header={
             member.organization_id !== null && (
-              <ListSection style={styles.shortcuts}>
+              <ListSection style={styles.organization}>
                 <ListRow
                   icon={Building}
                   tileColor="indigo"
                   title="Everyone in my organization"
                   subtitle={member.organization ?? undefined}
+                  role="checkbox"
+                  checked={isOrganizationSelected}
                   loading={addOrganization.isPending}
-                  onPress={() => addOrganization.mutate()}
-                  actions={
-                    selectedCount > 1 && (
-                      <Button
-                        label="Clear"
-                        aria-label="Clear recipients"
-                        variant="text"
-                        size="small"
-                        onPress={selection.clear}
-                        style={styles.clearButton}
-                      />
+                  trailing={
+                    !addOrganization.isPending && (
+                      <SelectionMark isSelected={isOrganizationSelected} />
                     )
                   }
+                  onPress={toggleOrganization}
                 />
               </ListSection>
             )
@@ -82,6 +89,5 @@ export function RecipientPicker({ visible, selection, onClose }: RecipientPicker
 
 const styles = StyleSheet.create({
   error: { marginHorizontal: SCREEN_MARGIN, marginBottom: SPACING.md },
-  shortcuts: { marginBottom: SPACING.md },
-  clearButton: { paddingHorizontal: SPACING.md },
+  organization: { marginBottom: SPACING.xs },
 });

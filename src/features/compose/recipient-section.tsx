@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { ActionSheet } from '@/components/action-sheet';
 import { AppText } from '@/components/app-text';
 import { Chip } from '@/components/chip';
 import { IconButton } from '@/components/icon-button';
@@ -14,7 +15,7 @@ import { SPACING } from '@/constants/layout';
 import { useDelivery } from '@/hooks/use-delivery';
 import { useMember } from '@/hooks/use-member';
 import type { VideoDraft } from '@/services/drafts/draft-types';
-import { getMemberName } from '@/utils/member-text';
+import { getMemberDetails, getMemberName } from '@/utils/member-text';
 
 import { ChipGroup } from './chip-group';
 import { RecipientPicker } from './recipient-picker';
@@ -77,7 +78,7 @@ function RecipientChips({ draft, form }: RecipientSectionProps): ReactNode {
           <RecipientChip
             key={memberId}
             memberId={memberId}
-            onRemove={() => selection.toggle(memberId)}
+            onRemove={() => selection.remove([memberId])}
           />
         ))}
         {hiddenCount > 0 && <Chip label={`${hiddenCount} more`} onPress={openPicker} />}
@@ -111,15 +112,24 @@ function RecipientChips({ draft, form }: RecipientSectionProps): ReactNode {
 
 function RecipientChip({ memberId, onRemove }: { memberId: string; onRemove(): void }): ReactNode {
   const member = useMember(memberId);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const name = getMemberName(member);
   return (
-    <Chip
-      label={name}
-      aria-label={`Remove ${name}`}
-      leading={<MemberAvatar member={member} size={AVATAR_SIZE} />}
-      trailingIcon={X}
-      onPress={onRemove}
-    />
+    <>
+      <Chip
+        label={name}
+        aria-label={`Recipient ${name}`}
+        leading={<MemberAvatar member={member} size={AVATAR_SIZE} />}
+        onPress={() => setIsMenuOpen(true)}
+      />
+      <ActionSheet
+        visible={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        title={name}
+        message={getMemberDetails(member)}
+        actions={[{ label: 'Remove recipient', icon: X, destructive: true, onPress: onRemove }]}
+      />
+    </>
   );
 }
 

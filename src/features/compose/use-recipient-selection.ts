@@ -11,8 +11,7 @@ export interface RecipientSelection {
   /** Set while the latest change was refused for exceeding the limit. */
   limitMessage: string | null;
   add(memberIds: string[]): void;
-  toggle(memberId: string): void;
-  clear(): void;
+  remove(memberIds: string[]): void;
 }
 
 export function useRecipientSelection(form: DraftForm): RecipientSelection {
@@ -30,16 +29,14 @@ export function useRecipientSelection(form: DraftForm): RecipientSelection {
     setIds(mergeRecipientIds(form.getValues('recipientIds'), memberIds));
   }
 
-  function toggleId(memberId: string): void {
-    if (ids.includes(memberId)) setIds(ids.filter((id) => id !== memberId));
-    else addIds([memberId]);
+  function removeIds(memberIds: string[]): void {
+    setIds(form.getValues('recipientIds').filter((id) => !memberIds.includes(id)));
   }
 
   return {
     ids,
     limitMessage: isLimitExceeded ? REFUSAL_MESSAGES.tooManyRecipients : null,
     add: addIds,
-    toggle: toggleId,
-    clear: () => setIds([]),
+    remove: removeIds,
   };
 }

@@ -31,7 +31,8 @@ export function Countdown({ status, clock }: Pick<RecordingState, 'status' | 'cl
       accessible
       role="timer"
       aria-label={status === 'paused' ? `Paused, ${label}` : label}
-      style={styles.pill}
+      // Over a bright scene, the warning color has enough contrast only on an opaque fill.
+      style={[styles.pill, isEnding && { backgroundColor: colors.warningSoft }]}
     >
       {status === 'recording' && <View style={[styles.dot, { backgroundColor: colors.accent }]} />}
       {status === 'paused' && <Pause size={14} color={colors.text} fill={colors.text} />}

@@ -105,6 +105,8 @@ const styles = StyleSheet.create({
     height: BUTTON_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
+    borderRadius: CENTER,
+    backgroundColor: MEDIA_COLORS.glass,
   },
   ring: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
   pressed: { transform: [{ scale: 0.94 }] },
