@@ -44,6 +44,7 @@ async function listFiles(directoryUri: string): Promise<FileEntry[]> {
 }
 
 async function downloadFile(
+  agent: Agent | undefined,
   url: string,
   targetUri: string,
   signal?: AbortSignal,
@@ -87,8 +88,8 @@ export function createNodeFileStore(initialRootDirectory: string, agent?: Agent)
     sharedFiles,
     getSize,
     listFiles,
-    download: downloadFile,
-    uploadRange,
+    download: (...parameters) => downloadFile(agent, ...parameters),
+    uploadRange: (upload) => uploadRange(agent, upload),
     resolveUri: (area, relativePath) => pathToFileURL(join(rootDirectory, area, relativePath)).href,
     getDisplayUri: async (uri) => uri,
     remove: (uri) => rm(fileURLToPath(uri), { recursive: true, force: true }),
