@@ -1,7 +1,7 @@
 import type { CallFunction } from '@/services/backend';
 
-/** Stores `bytes` under `key` through the calls and signed URLs that the app uses. */
-export async function uploadMedia(
+/** Leaves the upload open. */
+export async function uploadParts(
   call: CallFunction,
   key: string,
   bytes: Uint8Array,
@@ -14,5 +14,14 @@ export async function uploadMedia(
       throw new Error(`The PUT of ${key} at offset ${offset} returned ${response.status}.`);
     }
   }
+}
+
+/** Stores `bytes` under `key` through the calls and signed URLs that the app uses. */
+export async function uploadMedia(
+  call: CallFunction,
+  key: string,
+  bytes: Uint8Array,
+): Promise<void> {
+  await uploadParts(call, key, bytes);
   await call('completeUpload', { key });
 }
