@@ -9,7 +9,7 @@ import type { AttachmentInput } from '@domain/attachments';
 import { getAttachmentKey, getSourceKey } from '@domain/media-keys';
 import { Refusal } from '@domain/refusals';
 
-import { readDevAddresses } from '../dev/addresses';
+import { selectTestAddresses } from '../dev/addresses';
 import { getSamplePath } from '../dev/samples/sample-path';
 import { createDevServer, type DevServer } from '../dev/server/dev-server';
 import { createMember } from '../dev/server/member-factory';
@@ -91,7 +91,7 @@ runScript(async () => {
   const manifestText = await readFile(path.join(directory, 'manifest.json'), 'utf8');
   const entries = manifestSchema.parse(JSON.parse(manifestText));
 
-  await startEmulators({ addresses: readDevAddresses() });
+  await startEmulators({ addresses: selectTestAddresses() });
   const server = createDevServer();
   addCleanup(server.close);
 

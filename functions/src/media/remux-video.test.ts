@@ -105,6 +105,30 @@ describe('a clip trimmed by an edit list', () => {
   });
 });
 
+describe('a clip with two edits', () => {
+  /** The first edit shows 1 s from the start; the second shows 3 s from `secondStartMs`. */
+  async function createTwoEditClip(secondStartMs) {
+    // A delayed start makes the muxer write two entries.
+    const file = await createMp4({ tracks: ['video'], hiddenStartMs: -1_000 });
+    const mediaTimescale = file.readUInt32BE(file.indexOf('mdhd') + 16);
+    file.writeInt32BE(0, file.indexOf('elst') + 16);
+    file.writeInt32BE((secondStartMs * mediaTimescale) / 1000, file.indexOf('elst') + 28);
+    return file;
+  }
+
+  beforeEach(() => jest.spyOn(console, 'warn').mockReturnValueOnce());
+
+  test('is accepted if the second continues the first', async () => {
+    expect(await remuxVideo(await createTwoEditClip(1_000))).toMatchObject({ durationMs: 3_000 });
+  });
+
+  test('is refused if footage is cut out between them', async () => {
+    await expect(remuxVideo(await createTwoEditClip(2_000))).rejects.toMatchObject({
+      reason: 'videoEditUnsupported',
+    });
+  });
+});
+
 describe('an unusable file is refused with its cause', () => {
   test.each([false, 'in-memory', 'fragmented'])('truncated, fastStart %s', async (fastStart) => {
     const file = await createMp4({ fastStart });
