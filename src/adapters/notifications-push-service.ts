@@ -23,7 +23,7 @@ async function getPermission(): Promise<PushPermission> {
   return canAskAgain ? 'undetermined' : 'denied';
 }
 
-async function register(): Promise<PushRegistration | null> {
+async function requestRegistration(): Promise<PushRegistration | null> {
   // Android needs a channel before the prompt; on iOS this call does nothing.
   await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
     name: 'Videos and messages',
@@ -39,7 +39,7 @@ async function register(): Promise<PushRegistration | null> {
   return pushRegistrationSchema.parse({ token: data, platform: type });
 }
 
-async function unregister(): Promise<void> {
+async function removeRegistration(): Promise<void> {
   Notifications.clearLastNotificationResponse();
   await Notifications.dismissAllNotificationsAsync();
   await Notifications.unregisterForNotificationsAsync();
@@ -80,5 +80,11 @@ const onOpen: PushService['onOpen'] = (listener) => {
 };
 
 export function createNotificationsPushService(): PushService {
-  return { getPermission, register, unregister, onReceive, onOpen };
+  return {
+    getPermission,
+    register: requestRegistration,
+    unregister: removeRegistration,
+    onReceive,
+    onOpen,
+  };
 }

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { getAccountKeyPrefix } from '@/services/account-storage/storage-keys';
 
+import { recordClip } from '../../../tests/support/capture-steps';
 import {
   createMemberPair,
   getComposerText,
@@ -85,15 +86,12 @@ test('a removed video is not sent', async () => {
 });
 
 test('a new recording arrives in the conversation and the typed text stays', async () => {
-  const { device } = await openConversation(alex, maya);
+  const app = await openConversation(alex, maya);
   await typeMessage('More to follow');
 
   await pressButton('Attach a video');
   await pressButton('Record a video');
-  await pressButton('Start recording');
-  await waitUntil(() => device.camera.isRecording());
-  device.camera.advanceRecording(3000);
-  await pressButton('Stop recording');
+  await recordClip(app);
   await fillFields({ Title: 'Site tour' });
   await pressButton('Send');
 
