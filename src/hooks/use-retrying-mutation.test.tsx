@@ -17,7 +17,7 @@ afterEach(() => jest.useRealTimers());
 
 /** Runs a mutation that always fails with `error`, until it gives up. */
 async function runFailingMutation(error, { isOnline = true, onAttempt = () => undefined } = {}) {
-  const auth = { currentUser: { uid: 'first' } };
+  const auth = { currentUser: { uid: 'first' }, authStateReady: async () => undefined };
   const services = { backend: { auth }, network: { getState: () => ({ isOnline }) } };
   const queryClient = createQueryClient();
   const attemptTimesMs = [];

@@ -38,13 +38,14 @@ export function useRetryingMutation<Result, Input = void>(
 
   return useMutation({
     ...callbacks,
-    mutationFn: (input: Input) => {
+    mutationFn: async (input: Input) => {
+      if (!network.getState().isOnline) {
+        throw new ConnectionError();
+      }
+      await backend.auth.authStateReady();
       // A retry can come due after a change of account.
       if (memberId !== null && backend.auth.currentUser?.uid !== memberId) {
         throw createRefusal('signedOut');
-      }
-      if (!network.getState().isOnline) {
-        throw new ConnectionError();
       }
       return mutationFn(input);
     },

@@ -21,7 +21,7 @@ import { InlineError } from '@/components/inline-error';
 import { ListRow } from '@/components/list-row';
 import { ListSection } from '@/components/list-section';
 import { ScreenHeader } from '@/components/screen-header';
-import { useServices } from '@/hooks/use-services';
+import { useAuthEmail } from '@/hooks/use-auth-email';
 import { useSession } from '@/hooks/use-session';
 import { isWrongCredentialError } from '@/utils/auth-error-message';
 
@@ -32,7 +32,7 @@ const passwordFormSchema = z.object({ password: currentPasswordSchema });
 
 export function DeleteAccountScreen(): ReactNode {
   const router = useRouter();
-  const email = useServices().backend.auth.currentUser?.email;
+  const email = useAuthEmail();
   const { status } = useSession();
   const deletion = useAccountDeletion();
   const [sheetStatus, setSheetStatus] = useState<'closed' | 'asking' | 'confirmed'>('closed');
@@ -102,7 +102,7 @@ export function DeleteAccountScreen(): ReactNode {
       <ConfirmationSheet
         visible={sheetStatus === 'asking'}
         title="Delete your account?"
-        message={`The account for ${email} will be deleted. This can’t be undone.`}
+        message={`${email ? `The account for ${email}` : 'Your account'} will be deleted. This can’t be undone.`}
         confirmLabel="Delete permanently"
         onConfirm={() => setSheetStatus('confirmed')}
         onClose={() => setSheetStatus('closed')}

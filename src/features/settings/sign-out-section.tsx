@@ -4,11 +4,11 @@ import { useState, type ReactNode } from 'react';
 import { ConfirmationSheet } from '@/components/confirmation-sheet';
 import { ListRow } from '@/components/list-row';
 import { ListSection } from '@/components/list-section';
-import { useServices } from '@/hooks/use-services';
+import { useAuthEmail } from '@/hooks/use-auth-email';
 import { useSignOutMutation } from '@/hooks/use-sign-out-mutation';
 
 export function SignOutSection(): ReactNode {
-  const email = useServices().backend.auth.currentUser?.email ?? undefined;
+  const email = useAuthEmail();
   const signOut = useSignOutMutation();
   const [sheetStatus, setSheetStatus] = useState<'closed' | 'asking' | 'confirmed'>('closed');
 

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { signOut } from 'firebase/auth';
 
+import { addTestCleanup } from '../../../tests/support/cleanup';
 import { renderApp } from '../../../tests/support/render-app';
 import {
   createTestMember,
@@ -12,6 +13,18 @@ import {
 
 async function waitForPathname(app, expectedPathname) {
   await waitFor(() => expect(app.getPathname()).toBe(expectedPathname));
+}
+
+/** Holds every `fetch` until the returned function is called. */
+function stallRequests() {
+  const { fetch } = globalThis;
+  let resumeRequests;
+  const resumption = new Promise((resolve) => (resumeRequests = resolve));
+  const spy = jest
+    .spyOn(globalThis, 'fetch')
+    .mockImplementation((...parameters) => resumption.then(() => fetch(...parameters)));
+  addTestCleanup(() => spy.mockRestore());
+  return resumeRequests;
 }
 
 test('opens Welcome when nobody is signed in', async () => {
@@ -60,6 +73,22 @@ test('erases the stored cache at sign-out', async () => {
 
   await waitForPathname(app, '/welcome');
   await waitFor(async () => expect(await storage.getItem('query-cache')).toBeNull());
+});
+
+test('shows the stored Inbox while Auth waits on a stalled connection', async () => {
+  const [sender, member] = await Promise.all([createTestMember(), createTestMember()]);
+  await sendTestVideo(sender, { recipients: [member], title: 'Quarterly figures' });
+  const app = await renderApp({ member });
+  await waitFor(async () =>
+    expect(await app.device.storage.getItem('query-cache')).toContain('Quarterly figures'),
+  );
+  const resumeRequests = stallRequests();
+
+  const { device } = await app.restart();
+
+  expect(await screen.findByText('Quarterly figures')).toBeOnTheScreen();
+  expect(device.services.backend.auth.currentUser).toBeNull();
+  resumeRequests();
 });
 
 test('offers Retry at an offline launch that has no stored profile', async () => {
