@@ -11,7 +11,7 @@ import { InlineError } from '@/components/inline-error';
 import { PageHeading } from '@/components/page-heading';
 import { SignOutButton } from '@/components/sign-out-button';
 import { FORM_MARGIN, SPACING } from '@/constants/layout';
-import { useServices } from '@/hooks/use-services';
+import { useAuthEmail } from '@/hooks/use-auth-email';
 import { useSession } from '@/hooks/use-session';
 
 import { InviteCodeField } from './invite-code-field';
@@ -20,7 +20,7 @@ import { useInviteCodeForm } from './use-invite-code-form';
 
 export function WelcomeScreen(): ReactNode {
   const router = useRouter();
-  const { auth } = useServices().backend;
+  const email = useAuthEmail();
   const isSignedIn = useSession().status !== 'signedOut';
   const form = useInviteCodeForm();
 
@@ -28,9 +28,18 @@ export function WelcomeScreen(): ReactNode {
     <>
       <Button label="Continue" loading={form.isPending} onPress={form.submitCode} />
       {isSignedIn ? (
-        <PromptRow prompt="Not your account?">
-          <SignOutButton variant="text" size="small" />
-        </PromptRow>
+        <>
+          <PromptRow prompt="Not your account?">
+            <SignOutButton variant="text" size="small" />
+          </PromptRow>
+          <Button
+            label="Delete account"
+            variant="text"
+            size="small"
+            onPress={() => router.push('/delete-account')}
+            style={styles.deleteButton}
+          />
+        </>
       ) : (
         <PromptRow prompt="Already a member?">
           <Button
@@ -51,7 +60,7 @@ export function WelcomeScreen(): ReactNode {
       {isSignedIn ? (
         <PageHeading
           title="One more step."
-          message={`You’re signed in as ${auth.currentUser?.email}. Enter an invite code to join.`}
+          message={`You’re signed in${email ? ` as ${email}` : ''}. Enter an invite code to join.`}
         />
       ) : (
         <PageHeading
@@ -87,5 +96,6 @@ export function WelcomeScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   topSpacer: { flexGrow: 1, minHeight: SPACING.md, maxHeight: 72 },
+  deleteButton: { alignSelf: 'center' },
   pasteButton: { alignSelf: 'flex-start' },
 });

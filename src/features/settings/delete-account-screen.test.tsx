@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { fillFields, pressButton } from '../../../tests/support/form-actions';
 import { renderApp } from '../../../tests/support/render-app';
-import { createTestMember, testContext } from '../../../tests/support/test-server';
+import { createTestMember, createTestUser, testContext } from '../../../tests/support/test-server';
 import { waitUntil } from '../../../tests/support/wait-until';
 
 async function submitPassword(member, password = member.password) {
@@ -26,6 +26,17 @@ test.each(['active', 'deactivated'])('deletes a member who is %s and signs out',
   await screen.findByText('Already a member?');
   expect((await testContext.collections.members.doc(member.id).get()).exists).toBe(false);
   await expect(testContext.auth.getUser(member.id)).rejects.toMatchObject({
+    code: 'auth/user-not-found',
+  });
+});
+
+test('deletes an account that never redeemed an invite', async () => {
+  const user = await createTestUser();
+
+  await deleteAccount(user);
+
+  await screen.findByText('Already a member?');
+  await expect(testContext.auth.getUser(user.id)).rejects.toMatchObject({
     code: 'auth/user-not-found',
   });
 });

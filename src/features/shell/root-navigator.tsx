@@ -50,15 +50,15 @@ export function RootNavigator(): ReactNode {
         <Stack.Protected guard={status === 'active' || status === 'profileSetup'}>
           <Stack.Screen name="record" options={FULL_SCREEN_TASK} />
         </Stack.Protected>
-        <Stack.Protected guard={'member' in session}>
-          <Stack.Screen name="delete-account" />
-        </Stack.Protected>
 
         <Stack.Protected guard={!('member' in session)}>
           <Stack.Screen name="(onboarding)/welcome" />
           <Stack.Screen name="(onboarding)/sign-up" />
           <Stack.Screen name="(onboarding)/sign-in" />
           <Stack.Screen name="(onboarding)/reset-password" />
+        </Stack.Protected>
+        <Stack.Protected guard={'member' in session || status === 'noMember'}>
+          <Stack.Screen name="delete-account" />
         </Stack.Protected>
       </Stack>
     </ThemeProvider>
