@@ -14,8 +14,8 @@ import { startServerProcess } from './server-process';
 
 const FUNCTION_DISCOVERY_TIMEOUT_SECONDS = 120;
 const REBUILD_DELAY_MS = 1000;
-const FUNCTION_OUTPUT_PATTERN = /^>|^⚠|^⬢|error/i;
-const FUNCTION_NOISE_PATTERN =
+const RELEVANT_OUTPUT_PATTERN = /^>|^⚠|^⬢|error|To reset the password/i;
+const IGNORED_OUTPUT_PATTERN =
   /request verification passed|Debugger listening|For help, see|requested "node" version|Java version/;
 
 export interface EmulatorOptions {
@@ -61,9 +61,9 @@ async function buildDevFunctions(outputDirectory: string, shouldWatch: boolean):
   if (shouldWatch) await builder.watch({ delay: REBUILD_DELAY_MS });
 }
 
-function printFunctionOutput(line: string): void {
-  if (FUNCTION_OUTPUT_PATTERN.test(line) && !FUNCTION_NOISE_PATTERN.test(line)) {
-    console.log(`[functions] ${line.replace(/^>\s*/, '')}`);
+function printRelevantOutput(line: string): void {
+  if (RELEVANT_OUTPUT_PATTERN.test(line) && !IGNORED_OUTPUT_PATTERN.test(line)) {
+    console.log(`[emulators] ${line.replace(/^>\s*/, '')}`);
   }
 }
 
@@ -126,6 +126,6 @@ export async function startEmulators({
     logPath: path.join(directory, 'emulators.log'),
     readyPattern: /All emulators ready/,
     startErrorPattern: /Failed to load function definition|^Error: /,
-    onLine: isInteractive ? printFunctionOutput : undefined,
+    onLine: isInteractive ? printRelevantOutput : undefined,
   });
 }
