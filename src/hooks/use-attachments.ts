@@ -1,20 +1,39 @@
-import { orderBy, query } from 'firebase/firestore';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { getDocsFromServer, orderBy, query } from 'firebase/firestore';
 
+import { ConnectionError } from '@/services/connection-error';
+import type { ListData } from '@/services/live-query/live-list';
+import { getListQueryKey } from '@/services/live-query/query-keys';
 import type { Attachment } from '@domain/documents';
-import { MAX_ATTACHMENT_COUNTS } from '@domain/limits';
 
-import { useLiveList, type LiveList } from './use-live-list';
+import type { LiveResult } from './use-live-query';
+import { useIsOnline } from './use-network-state';
 import { useServices } from './use-services';
 
-const MAX_ATTACHMENT_COUNT =
-  MAX_ATTACHMENT_COUNTS.image + MAX_ATTACHMENT_COUNTS.document + MAX_ATTACHMENT_COUNTS.link;
-
-/** All attachments of a video, in the sender's order. */
-export function useAttachments(videoId: string | null): LiveList<Attachment> {
+/**
+ * All attachments of a video, in the sender's order. They never change, so they are read once and
+ * stored. A listener would also be denied when the video is deleted, and the emulator then drops
+ * that deletion for the client's other listeners.
+ */
+export function useAttachments(videoId: string | null): LiveResult<Attachment[]> {
   const { collections } = useServices().backend;
-  return useLiveList(
-    ['attachments', videoId],
-    videoId ? query(collections.getAttachments(videoId), orderBy('position')) : null,
-    { pageSize: MAX_ATTACHMENT_COUNT },
-  );
+  const isOnline = useIsOnline();
+
+  async function readAttachments(id: string): Promise<ListData<Attachment>> {
+    const { docs } = await getDocsFromServer(
+      query(collections.getAttachments(id), orderBy('position')),
+    );
+    return { items: docs.map((snapshot) => snapshot.data()), hasMore: false, isLoadingMore: false };
+  }
+
+  const { data, error, refetch } = useQuery({
+    queryKey: getListQueryKey(['attachments', videoId]),
+    queryFn: videoId ? () => readAttachments(videoId) : skipToken,
+    enabled: isOnline,
+  });
+  return {
+    data: data?.items,
+    error: data || isOnline ? error : new ConnectionError(),
+    retry: () => void refetch(),
+  };
 }

@@ -71,10 +71,10 @@ export function EndOverlay({ onReplay, children }: EndOverlayProps): ReactNode {
 
 export function FailureOverlay({ onRetry }: { onRetry(): void }): ReactNode {
   const isOnline = useIsOnline();
-  const Icon = isOnline ? CircleAlert : WifiOff;
+  const FailureIcon = isOnline ? CircleAlert : WifiOff;
   return (
     <View style={[styles.overlay, styles.dimmed]}>
-      <Icon size={32} color={MEDIA_COLORS.foreground} />
+      <FailureIcon size={32} color={MEDIA_COLORS.foreground} />
       <View accessible role="alert" style={styles.failureText}>
         <AppText variant="headline" centered maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {isOnline ? 'Couldn’t play this video' : 'You’re offline'}

@@ -29,16 +29,16 @@ export function createSendEntries(items: OutboxItem[]): SendEntry[] {
   return uniqueEntries.sort((left, right) => right.item.created_at - left.item.created_at);
 }
 
+export function createDeliveryEntry(delivery: Delivery): InboxEntry {
+  return { type: 'delivery', key: delivery.video_id, delivery };
+}
+
 /** Puts `sends` above `deliveries`, without the sends that the server has already delivered. */
 export function mergeEntries(sends: SendEntry[], deliveries: Delivery[]): InboxEntry[] {
   const deliveredIds = new Set(deliveries.map((delivery) => delivery.video_id));
   return [
     ...sends.filter((send) => !deliveredIds.has(send.key)),
-    ...deliveries.map((delivery) => ({
-      type: 'delivery' as const,
-      key: delivery.video_id,
-      delivery,
-    })),
+    ...deliveries.map(createDeliveryEntry),
   ];
 }
 

@@ -8,11 +8,12 @@ import { PagedList } from '@/components/paged-list';
 import { useOutboxItems } from '@/hooks/use-outbox-items';
 import type { VideoDraft } from '@/services/drafts/draft-types';
 import { isSenderDelivery } from '@/utils/delivery-summary';
+import type { Delivery } from '@domain/documents';
 
 import { DeliveryMenu } from './delivery-menu';
 import { DraftMenu } from './draft-menu';
 import { DraftRow } from './draft-row';
-import type { InboxEntry } from './inbox-entries';
+import { createDeliveryEntry, type InboxEntry } from './inbox-entries';
 import { SendRow } from './send-row';
 import type { InboxEntryList } from './use-inbox';
 
@@ -54,12 +55,7 @@ export function InboxList({ list, emptyState, bottomInset }: InboxListProps): Re
           />
         );
       case 'delivery':
-        return (
-          <DeliveryRow
-            delivery={entry.delivery}
-            onLongPress={isSenderDelivery(entry.delivery) ? undefined : openMenu}
-          />
-        );
+        return <DeliveryEntryRow delivery={entry.delivery} onOpenMenu={setMenuEntry} />;
     }
   }
 
@@ -89,5 +85,21 @@ export function InboxList({ list, emptyState, bottomInset }: InboxListProps): Re
         onClose={closeMenu}
       />
     </>
+  );
+}
+
+interface DeliveryEntryRowProps {
+  delivery: Delivery;
+  onOpenMenu(entry: InboxEntry): void;
+}
+
+/** Its props keep their identity, so a change elsewhere in the list does not render the row. */
+function DeliveryEntryRow({ delivery, onOpenMenu }: DeliveryEntryRowProps): ReactNode {
+  const openMenu = (): void => onOpenMenu(createDeliveryEntry(delivery));
+  return (
+    <DeliveryRow
+      delivery={delivery}
+      onLongPress={isSenderDelivery(delivery) ? undefined : openMenu}
+    />
   );
 }

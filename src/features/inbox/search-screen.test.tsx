@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { fillFields, pressButton } from '../../../tests/support/form-actions';
 import {
   createColleagues,
+  findRow,
   storeDeliveryCopies,
   waitForRowTitles,
 } from '../../../tests/support/inbox-steps';
@@ -24,6 +25,7 @@ beforeAll(async () => {
 
 async function openSearch() {
   const app = await renderApp({ member: maya });
+  await findRow('Floor plan');
   await pressButton('Search videos');
   await screen.findByText('Search your Inbox');
   return app;

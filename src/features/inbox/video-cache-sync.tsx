@@ -35,7 +35,7 @@ export function VideoCacheSync(): ReactNode {
     .map((delivery) => <VideoPrefetch key={delivery.video_id} delivery={delivery} />);
 }
 
-/** Subscribes to what Video detail reads, which stores it for offline use. */
+/** Loads what Video detail reads, which stores it for offline use. */
 function VideoPrefetch({ delivery }: { delivery: Delivery }): ReactNode {
   const { owner_id: ownerId, video_id: videoId } = delivery;
   const { mediaCache } = useAccountSession();

@@ -17,7 +17,7 @@ import { useOpenDocument } from './use-file-export';
 const MAX_SKELETON_ROW_COUNT = 3;
 
 export function AttachmentSection({ delivery }: { delivery: Delivery }): ReactNode {
-  const { items: attachments, error, retry } = useAttachments(delivery.video_id);
+  const { data: attachments, error, retry } = useAttachments(delivery.video_id);
   const openUrl = useOpenUrl();
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
 

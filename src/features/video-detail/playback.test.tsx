@@ -106,7 +106,7 @@ test('offers the next unread video at the end, until none is left', async () => 
   await screen.findByRole('heading', { name: 'Second update' });
   (await waitForPlayback()).simulateEnd();
   await screen.findByRole('button', { name: 'Replay' });
-  expect(screen.queryByRole('button', { name: 'Next unread' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Next unread' })).not.toBeOnTheScreen();
 });
 
 test('shows that it is buffering', async () => {

@@ -6,7 +6,12 @@ import { Linking } from 'react-native';
 
 import { getSamplePath } from '../../../dev/samples/sample-path';
 import { pressButton } from '../../../tests/support/form-actions';
-import { createColleagues, openRow, openVideoDetail } from '../../../tests/support/inbox-steps';
+import {
+  createColleagues,
+  findRow,
+  openRow,
+  openVideoDetail,
+} from '../../../tests/support/inbox-steps';
 import { getVideoPlayers } from '../../../tests/support/mocks/expo-video';
 import { renderApp } from '../../../tests/support/render-app';
 import { readAccount, readDelivery, readDocuments } from '../../../tests/support/stored-documents';
@@ -50,7 +55,7 @@ describe('the content', () => {
     await openReceivedVideo({ recipients: [maya, tom, jun] });
 
     await screen.findByRole('button', { name: 'Jun Park' });
-    expect(screen.queryByText(/watched/i)).toBeNull();
+    expect(screen.queryByText(/watched/i)).not.toBeOnTheScreen();
   });
 
   test('has none of the sender’s controls', async () => {
@@ -59,7 +64,9 @@ describe('the content', () => {
     await pressButton('More options');
 
     await screen.findByRole('button', { name: 'Report video' });
-    expect(screen.queryByRole('button', { name: /Delete|share link|Save to device/ })).toBeNull();
+    expect(
+      screen.queryByRole('button', { name: /Delete|share link|Save to device/ }),
+    ).not.toBeOnTheScreen();
   });
 
   test('links a reply to its original', async () => {
@@ -88,6 +95,33 @@ describe('the content', () => {
 
     await screen.findByText(UNAVAILABLE_TEXT);
     await waitFor(() => expect(getVideoPlayers()).toEqual([]));
+  });
+
+  test('is gone from the Inbox too when the sender deletes the open video', async () => {
+    const { videoId } = await openReceivedVideo({
+      attachments: [{ url: 'https://example.com/a' }],
+    });
+    await screen.findByText('example.com/a');
+
+    await callAs(priya)('deleteVideo', { videoId });
+    await pressButton('Go back');
+
+    expect(await screen.findByText('No videos yet — record your first :45')).toBeOnTheScreen();
+  });
+
+  test('is completed on reconnection after it was opened offline', async () => {
+    const attachments = [{ url: 'https://example.com/a' }];
+    await sendTestVideo(priya, { recipients: [maya], body: 'The pad is ready.', attachments });
+    const { device } = await renderApp({ member: maya });
+    await findRow('Weekly update');
+    device.setAirplaneMode(true);
+    await openRow('Weekly update');
+    await screen.findByText('You’ll see the attachments when you’re back online.');
+
+    device.setAirplaneMode(false);
+
+    expect(await screen.findByText('example.com/a')).toBeOnTheScreen();
+    expect(await screen.findByText('The pad is ready.')).toBeOnTheScreen();
   });
 
   test('is withheld from a member who did not receive the video', async () => {

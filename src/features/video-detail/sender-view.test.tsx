@@ -53,7 +53,7 @@ describe('the recipients', () => {
     await pressButton('Show more recipients, 2 hidden');
 
     await waitFor(() => expect(screen.getAllByText('Not watched yet')).toHaveLength(26));
-    expect(screen.queryByText('Show more')).toBeNull();
+    expect(screen.queryByText('Show more')).not.toBeOnTheScreen();
   });
 
   test('have their replies listed, live', async () => {
@@ -177,6 +177,6 @@ describe('the member’s own profile video', () => {
     await openProfileVideo();
 
     expect(screen.getByRole('button', { name: 'Save to device' })).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: /^(Delete|Reply)/ })).toBeNull();
+    expect(screen.queryByRole('button', { name: /^(Delete|Reply)/ })).not.toBeOnTheScreen();
   });
 });
