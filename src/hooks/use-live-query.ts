@@ -5,7 +5,7 @@ import {
   useQuery,
   type QueryKey,
 } from '@tanstack/react-query';
-import { createContext, use, useEffect, useEffectEvent } from 'react';
+import { createContext, use, useEffect, useRef } from 'react';
 import { useStore } from 'zustand';
 
 import { ConnectionError } from '@/services/connection-error';
@@ -44,10 +44,15 @@ export function useLiveQuery<Data>(
   const isOnline = useIsOnline();
   const activeHash = liveQuery ? hashKey(queryKey) : null;
 
-  const subscribe = useEffectEvent(() =>
-    liveQuery ? registry.subscribe(queryKey, liveQuery) : undefined,
-  );
-  useEffect(() => subscribe(), [activeHash]);
+  // React 19.2 never updates a `useEffectEvent` in a `memo` component, such as a recycled row.
+  const latestArguments = useRef({ queryKey, liveQuery });
+  useEffect(() => {
+    latestArguments.current = { queryKey, liveQuery };
+  });
+  useEffect(() => {
+    const latest = latestArguments.current;
+    return latest.liveQuery ? registry.subscribe(latest.queryKey, latest.liveQuery) : undefined;
+  }, [registry, activeHash]);
 
   const { data, isPlaceholderData } = useQuery<Data>({
     queryKey: liveQuery ? queryKey : ['disabled'],
