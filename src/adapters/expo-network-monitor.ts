@@ -4,6 +4,7 @@ import {
   NetworkStateType,
   type NetworkState as ExpoNetworkState,
 } from 'expo-network';
+import { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
 import type { NetworkMonitor, NetworkState } from '@/services/network-monitor';
@@ -11,7 +12,7 @@ import type { NetworkMonitor, NetworkState } from '@/services/network-monitor';
 export function createExpoNetworkMonitor(): NetworkMonitor {
   // Online until the first reading, so that the Offline banner does not flash at each launch.
   const store = createStore<NetworkState>(() => ({ isOnline: true, isWifi: false }));
-  let hasReceivedEvent = false;
+  let eventCount = 0;
 
   // `isInternetReachable` is ignored: iOS only repeats `isConnected`, and Android reports false on
   // any network that blocks its connectivity check, even if the backend is reachable.
@@ -23,16 +24,26 @@ export function createExpoNetworkMonitor(): NetworkMonitor {
     }
   }
 
+  function refreshState(): void {
+    const eventCountAtStart = eventCount;
+    getNetworkStateAsync().then(
+      (state) => {
+        if (eventCount === eventCountAtStart) applyState(state);
+      },
+      (error: unknown) => console.warn('Reading the network state failed.', error),
+    );
+  }
+
   addNetworkStateListener((state) => {
-    hasReceivedEvent = true;
+    eventCount += 1;
     applyState(state);
   });
-  getNetworkStateAsync().then(
-    (state) => {
-      if (!hasReceivedEvent) applyState(state);
-    },
-    (error: unknown) => console.warn('Reading the initial network state failed.', error),
-  );
+  // Android reports no connection while Doze or Data Saver blocks a background app, and
+  // expo-network emits no event when the block ends.
+  AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') refreshState();
+  });
+  refreshState();
 
   return { getState: store.getState, subscribe: store.subscribe };
 }
