@@ -1,23 +1,30 @@
 import 'react-native-gesture-handler/jestSetup';
 
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router, Stack } from 'expo-router';
+import { renderRouter } from 'expo-router/testing-library';
 import { useState } from 'react';
 import { Modal } from 'react-native';
-import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { ActionSheet } from './action-sheet';
 
 function Menu({ onPress }) {
   const [visible, setVisible] = useState(true);
   return (
-    <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
-      <ActionSheet
-        visible={visible}
-        onClose={() => setVisible(false)}
-        actions={[{ label: 'Add images', onPress }]}
-      />
-    </SafeAreaInsetsContext>
+    <ActionSheet
+      visible={visible}
+      onClose={() => setVisible(false)}
+      actions={[{ label: 'Add images', onPress }]}
+    />
   );
+}
+
+function renderMenu(onPress) {
+  renderRouter({
+    _layout: () => <Stack />,
+    index: () => <Menu onPress={onPress} />,
+    other: () => null,
+  });
 }
 
 function isModalMounted() {
@@ -26,7 +33,7 @@ function isModalMounted() {
 
 test('runs the chosen action only after its modal is unmounted', async () => {
   const onPress = jest.fn(isModalMounted);
-  render(<Menu onPress={onPress} />);
+  renderMenu(onPress);
 
   fireEvent.press(screen.getByRole('button', { name: 'Add images' }));
 
@@ -35,9 +42,26 @@ test('runs the chosen action only after its modal is unmounted', async () => {
 });
 
 test('closes on Android’s back button', async () => {
-  render(<Menu onPress={jest.fn()} />);
+  renderMenu(jest.fn());
 
   fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
 
   await waitFor(() => expect(isModalMounted()).toBe(false));
+});
+
+test('hides while another screen covers its own', () => {
+  renderMenu(jest.fn());
+
+  act(() => router.push('/other'));
+
+  expect(screen.queryByText('Add images', { includeHiddenElements: true })).not.toBeOnTheScreen();
+});
+
+test('shows again when its screen regains focus', () => {
+  renderMenu(jest.fn());
+  act(() => router.push('/other'));
+
+  act(() => router.back());
+
+  expect(screen.getByRole('button', { name: 'Add images' })).toBeOnTheScreen();
 });

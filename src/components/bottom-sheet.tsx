@@ -1,10 +1,9 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { Modal, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ELEVATED_COLOR_TOKENS } from '@/constants/colors';
 import { ElevatedColorsContext, useResolvedColorScheme } from '@/hooks/use-color-tokens';
 
+import { ScreenModal } from './screen-modal';
 import { SheetPanel } from './sheet-panel';
 import { useSheetPhase } from './use-sheet-phase';
 
@@ -30,19 +29,12 @@ export function BottomSheet(props: BottomSheetProps): ReactNode {
 
   if (phase === 'removing' || phase === 'closed') return null;
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <ScreenModal transparent onRequestClose={onClose}>
       <ElevatedColorsContext value={ELEVATED_COLOR_TOKENS[scheme]}>
-        {/* On Android a Modal is a separate window, outside the app's gesture root. */}
-        <GestureHandlerRootView style={styles.root}>
-          <SheetPanel isOpen={visible} onClose={onClose} title={title} message={message}>
-            {children}
-          </SheetPanel>
-        </GestureHandlerRootView>
+        <SheetPanel isOpen={visible} onClose={onClose} title={title} message={message}>
+          {children}
+        </SheetPanel>
       </ElevatedColorsContext>
-    </Modal>
+    </ScreenModal>
   );
 }
-
-const styles = StyleSheet.create({
-  root: { flex: 1 },
-});

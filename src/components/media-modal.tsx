@@ -1,12 +1,12 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Modal, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MEDIA_COLORS } from '@/constants/colors';
 
 import { DarkAppearance } from './dark-appearance';
 import { ScreenHeader } from './screen-header';
+import { ScreenModal } from './screen-modal';
 
 interface MediaModalProps extends PropsWithChildren {
   title?: string;
@@ -17,22 +17,14 @@ interface MediaModalProps extends PropsWithChildren {
 export function MediaModal({ title, onClose, children }: MediaModalProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
+    <ScreenModal animationType="fade" onRequestClose={onClose}>
       <DarkAppearance>
-        {/* On Android a Modal is a separate window, outside the app's gesture root. */}
-        <GestureHandlerRootView
-          style={[styles.root, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
-        >
+        <View style={[styles.root, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
           <ScreenHeader title={title} navigation="close" onNavigate={onClose} />
           {children}
-        </GestureHandlerRootView>
+        </View>
       </DarkAppearance>
-    </Modal>
+    </ScreenModal>
   );
 }
 
