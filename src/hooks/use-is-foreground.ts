@@ -1,10 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-function subscribeToAppState(listener: () => void): () => void {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
+import { subscribeToAppState } from '@/utils/app-state';
 
 // At launch the state can be `unknown` although the app is on screen.
 function getIsForeground(): boolean {

@@ -15,6 +15,7 @@ import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
 import { useColorTokens } from '@/hooks/use-color-tokens';
 import { useDelivery } from '@/hooks/use-delivery';
 import { useMember } from '@/hooks/use-member';
+import { useTodayMs } from '@/hooks/use-today';
 import { formatListTime } from '@/utils/format-time';
 import { getMemberName } from '@/utils/member-text';
 
@@ -41,7 +42,7 @@ export const ConversationRow = memo(function ConversationRow(
   const colors = useColorTokens();
   const member = useMember(otherMemberId);
   const previewText = usePreviewText(summary);
-  const time = formatListTime(summary.updatedAt);
+  const time = formatListTime(summary.updatedAt, useTodayMs());
   const accessibleName = [
     getMemberName(member),
     unreadCount > 0 && `${unreadCount} unread`,

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { OutboxStatusLabel } from '@/components/outbox-status-label';
 import { SPACING } from '@/constants/layout';
+import { useTodayMs } from '@/hooks/use-today';
 import { formatDay, formatDayAndTime } from '@/utils/format-time';
 import { playHaptic } from '@/utils/haptics';
 
@@ -22,6 +23,7 @@ export const MessageRow = memo(function MessageRow({
   ...entry
 }: MessageRowProps): ReactNode {
   const { isOwn, text, videoId, outboxItem, receipt, readAt } = entry;
+  const todayMs = useTodayMs();
   const isPending = receipt === 'pending';
   const draft = outboxItem?.payload.type === 'video' ? outboxItem.payload.draft : null;
 
@@ -40,7 +42,7 @@ export const MessageRow = memo(function MessageRow({
           centered
           style={styles.day}
         >
-          {formatDay(entry.createdAt)}
+          {formatDay(entry.createdAt, todayMs)}
         </AppText>
       )}
       <View style={[styles.message, isOwn ? styles.own : styles.incoming]}>
@@ -63,7 +65,7 @@ export const MessageRow = memo(function MessageRow({
         {isPending && outboxItem && <OutboxStatusLabel item={outboxItem} showsFailureReason />}
         {(receipt === 'sent' || receipt === 'read') && (
           <AppText variant="footnote" color="textSecondary">
-            {readAt === null ? 'Sent' : `Read ${formatDayAndTime(readAt)}`}
+            {readAt === null ? 'Sent' : `Read ${formatDayAndTime(readAt, todayMs)}`}
           </AppText>
         )}
       </View>

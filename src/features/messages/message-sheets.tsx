@@ -9,6 +9,7 @@ import { ReportSheet } from '@/components/report-sheet';
 import { useOfflineReason } from '@/hooks/use-offline-reason';
 import { useOpenUrl } from '@/hooks/use-open-url';
 import { useOutboxItems } from '@/hooks/use-outbox-items';
+import { useTodayMs } from '@/hooks/use-today';
 import type { MessageInput } from '@/services/outbox/outbox-types';
 import { formatDayAndTime } from '@/utils/format-time';
 
@@ -34,6 +35,7 @@ export function MessageSheets(props: MessageSheetsProps): ReactNode {
   const copyMessage = useCopyMessage();
   const openUrl = useOpenUrl();
   const offlineReason = useOfflineReason();
+  const todayMs = useTodayMs();
   const outboxItem = useOutboxItems().find(({ local_id }) => local_id === selection?.entry.id);
 
   function closeSheet(): void {
@@ -67,7 +69,9 @@ export function MessageSheets(props: MessageSheetsProps): ReactNode {
       <ActionSheet
         visible={selection?.sheet === 'actions'}
         onClose={closeSheet}
-        title={selection ? `Sent ${formatDayAndTime(selection.entry.createdAt)}` : undefined}
+        title={
+          selection ? `Sent ${formatDayAndTime(selection.entry.createdAt, todayMs)}` : undefined
+        }
         actions={selection ? getActions(selection.entry) : []}
       />
       <ReportSheet

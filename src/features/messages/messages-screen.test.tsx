@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { DAY_MS } from '@domain/limits';
+
+import { setAppState } from '../../../tests/support/app-state';
+import { addTestCleanup } from '../../../tests/support/cleanup';
 import {
   createMemberPair,
   getComposerText,
@@ -44,6 +48,20 @@ test('rows show the last message and the unread count, newest first', async () =
     expect(rows[0]).toHaveAccessibleName(/^Maya Okafor, 2 unread, Can you confirm\?/);
     expect(rows[1]).toHaveAccessibleName(/^Tom Lindqvist, You: See you there/);
   });
+});
+
+test('a row says "Yesterday" when the app returns to the foreground a day later', async () => {
+  const { alex, maya } = await createMemberPair();
+  await sendTestMessage(maya, { recipient: alex, text: 'Hello' });
+  await renderApp({ member: alex, initialUrl: '/messages' });
+  await findRow(/^Maya Okafor, 1 unread, Hello, \d+:\d+/);
+
+  const getRealTimeMs = Date.now;
+  const dateSpy = jest.spyOn(Date, 'now').mockImplementation(() => getRealTimeMs() + DAY_MS);
+  addTestCleanup(() => dateSpy.mockRestore());
+  setAppState('active');
+
+  expect(await findRow(/^Maya Okafor, 1 unread, Hello, Yesterday/)).toBeOnTheScreen();
 });
 
 test('the tab counts the unread messages of every conversation as they arrive', async () => {

@@ -7,6 +7,7 @@ import { getThumbnailKey } from '@domain/media-keys';
 
 import { ListRow, type ListRowProps } from '@/components/list-row';
 import { VideoThumbnail } from '@/components/video-thumbnail';
+import { useTodayMs } from '@/hooks/use-today';
 import { formatListTime } from '@/utils/format-time';
 
 interface SentVideoRowProps extends Pick<ListRowProps, 'onPress' | 'actions'> {
@@ -14,6 +15,7 @@ interface SentVideoRowProps extends Pick<ListRowProps, 'onPress' | 'actions'> {
 }
 
 export function SentVideoRow({ delivery, ...rowProps }: SentVideoRowProps): ReactNode {
+  const todayMs = useTodayMs();
   const key = getThumbnailKey({ ownerId: delivery.owner_id, videoId: delivery.video_id });
   return (
     <ListRow
@@ -21,7 +23,7 @@ export function SentVideoRow({ delivery, ...rowProps }: SentVideoRowProps): Reac
       title={delivery.title}
       subtitle={joinDetails(
         formatVideoDuration(delivery.duration_ms),
-        formatListTime(delivery.created_at),
+        formatListTime(delivery.created_at, todayMs),
       )}
       leading={<VideoThumbnail source={{ key }} style={styles.thumbnail} />}
       emphasized
