@@ -3,7 +3,8 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Member } from '@domain/documents';
@@ -53,7 +54,7 @@ export function MemberSearchList({
   }
 
   return (
-    <View style={styles.container}>
+    <KeyboardAvoidingView behavior="padding" style={styles.container}>
       <SearchField
         placeholder="Search by name or organization"
         value={typedText}
@@ -88,7 +89,7 @@ export function MemberSearchList({
         }
         bottomInset={insets.bottom}
       />
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 
