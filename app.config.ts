@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest, type ConfigPlugin } from 'expo/config-plugins';
 
 const APP_ID = 'app.briefcast.mobile';
 const BRAND_COLOR = '#E5252A';
@@ -12,11 +13,24 @@ const CAPTURE_PERMISSIONS = {
   microphonePermission: MICROPHONE_PURPOSE,
 };
 
+/**
+ * The interface is English only. Android would still mirror it on an Arabic or Hebrew phone, which
+ * reverses the player's timeline against the finger.
+ */
+const withLeftToRightLayout: ConfigPlugin = (baseConfig) =>
+  withAndroidManifest(baseConfig, (modConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults);
+    application.$['android:supportsRtl'] = 'false';
+    // A library's manifest that sets the attribute would otherwise fail the merge.
+    application.$['tools:replace'] = 'android:supportsRtl';
+    return modConfig;
+  });
+
+// Expo takes `version` from package.json.
 const config: ExpoConfig = {
   name: 'Briefcast',
   slug: 'briefcast',
   scheme: 'briefcast',
-  version: '1.0.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
@@ -35,13 +49,16 @@ const config: ExpoConfig = {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
     },
-    // Libraries declare these, but the system pickers and write-only saving need none of them.
+    // Libraries declare these for features that the app does not use: reading the media library
+    // outside the system pickers, scheduled notifications, the Wi-Fi address and debug overlays.
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.READ_MEDIA_AUDIO',
       'android.permission.READ_MEDIA_IMAGES',
       'android.permission.READ_MEDIA_VIDEO',
       'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },
@@ -81,4 +98,4 @@ const config: ExpoConfig = {
   },
 };
 
-export default config;
+export default withLeftToRightLayout(config);
