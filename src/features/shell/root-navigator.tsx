@@ -9,6 +9,8 @@ import { MemberBackgroundWork } from './member-background-work';
 
 // Swiping back is off because these screens ask before they close.
 const FULL_SCREEN_TASK = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
+// iOS 26 goes back on a swipe anywhere, which competes with dragging the player's timeline.
+const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false } as const;
 
 /** When the session status closes the current screen, the first screen that it allows opens. */
 export function RootNavigator(): ReactNode {
@@ -27,7 +29,7 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="(member)/(tabs)" />
           <Stack.Screen name="(member)/search" />
           <Stack.Screen name="(member)/compose/[draftId]" options={FULL_SCREEN_TASK} />
-          <Stack.Screen name="(member)/videos/[videoId]" />
+          <Stack.Screen name="(member)/videos/[videoId]" options={EDGE_SWIPE_ONLY} />
           <Stack.Screen name="(member)/conversations/[memberId]" />
           <Stack.Screen name="(member)/members/index" />
           <Stack.Screen name="(member)/members/[memberId]" />
