@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
 
 import { InlineError } from '@/components/inline-error';
 import { useAccountSession } from '@/hooks/use-account-session';
-import { useTransferStatus } from '@/hooks/use-transfer-status';
 
 interface TransferErrorProps {
   draftId: string;
@@ -12,9 +12,12 @@ interface TransferErrorProps {
 
 /** Shows the server's refusal of an upload. Other failures are retried without a message. */
 export function TransferError({ draftId, transferId }: TransferErrorProps): ReactNode {
-  const { drafts } = useAccountSession();
-  const status = useTransferStatus(transferId);
+  const { drafts, transfers } = useAccountSession();
+  const message = useStore(transfers, (statuses) => {
+    const status = statuses[transferId];
+    return status?.phase === 'failed' ? status.message : null;
+  });
 
-  if (status?.phase !== 'failed') return null;
-  return <InlineError message={status.message} onRetry={() => drafts.startUpload(draftId)} />;
+  if (message === null) return null;
+  return <InlineError message={message} onRetry={() => drafts.startUpload(draftId)} />;
 }
