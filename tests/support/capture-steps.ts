@@ -1,12 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router, type Href } from 'expo-router';
-import { AppState, type AppStateStatus } from 'react-native';
 
 import type { VideoDraft } from '@/services/drafts/draft-types';
 
 import type { DevMember } from '../../dev/server/member-factory';
 import type { FileChoice } from './fake-pickers';
+import { fillFields, pressButton } from './form-actions';
 import { renderApp, type RenderedApp } from './render-app';
+import { readVideo } from './stored-documents';
 import { createTestDevice, type TestDevice } from './test-device';
 import { createTestMember, testContext } from './test-server';
 import { waitUntil } from './wait-until';
@@ -19,10 +20,6 @@ interface OpenOptions {
   member?: DevMember;
   device?: TestDevice;
   url?: string;
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 export async function openRecorder({
@@ -62,17 +59,17 @@ export async function openCompose(options?: OpenOptions): Promise<CaptureApp> {
   return app;
 }
 
-export function typeText(label: string, text: string): void {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
 /** Each member's `display_name` must be unique, because the test files share one directory. */
 export async function addRecipients(...members: DevMember[]): Promise<void> {
   await pressButton('Add recipients');
   for (const { display_name: name } of members) {
     fireEvent.changeText(await screen.findByPlaceholderText(/^Search by name/), name);
-    fireEvent.press(await screen.findByRole('checkbox', { name: new RegExp(`^${name}`) }));
-    await screen.findByRole('checkbox', { name: new RegExp(`^${name}`), checked: true });
+    // The rows are replaced when the search result arrives, so the press waits for that.
+    await waitFor(() => {
+      expect(screen.getByRole('checkbox')).toHaveAccessibleName(new RegExp(`^${name}`));
+      fireEvent.press(screen.getByRole('checkbox'));
+    });
+    await screen.findByRole('checkbox', { checked: true });
   }
   await pressButton('Done');
 }
@@ -88,7 +85,7 @@ export async function attachFiles(
 
 export async function attachLink(url: string): Promise<void> {
   await pressButton(/^Add links/);
-  fireEvent.changeText(await screen.findByLabelText('Web address'), url);
+  await fillFields({ 'Web address': url });
   await pressButton('Add link');
 }
 
@@ -101,8 +98,7 @@ export function readStoredDrafts({ device }: RenderedApp): VideoDraft[] {
 
 export function waitForVideoStatus(videoId: string, expectedStatus: string): Promise<void> {
   return waitUntil(async () => {
-    const video = await testContext.collections.videos.doc(videoId).get();
-    expect(video.get('status')).toBe(expectedStatus);
+    expect((await readVideo(videoId))?.status).toBe(expectedStatus);
   });
 }
 
@@ -118,11 +114,7 @@ export function waitForDelivery(sender: DevMember, recipient: DevMember) {
   });
 }
 
-/** React Native's Jest preset records the listeners of AppState but never calls them. */
-export function emitAppState(appState: AppStateStatus): void {
-  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
-  calls.forEach(([eventName, listener], index) => {
-    const isRemoved = results[index]?.value.remove.mock.calls.length > 0;
-    if (eventName === 'change' && !isRemoved) listener(appState);
-  });
+/** The files that the camera, the pickers and the editor wrote and that nothing has taken over. */
+export function listTemporaryFiles({ fileStore }: TestDevice) {
+  return fileStore.listFiles(fileStore.resolveUri('cache', 'temporary'));
 }
