@@ -68,6 +68,7 @@ module.exports = defineConfig([
           message: 'Import each icon from its own module.',
           allowTypeImports: true,
         },
+        { name: 'date-fns', message: 'Import each function from its own module.' },
       ],
     },
   },
