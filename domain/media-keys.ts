@@ -11,7 +11,7 @@ export interface ParsedMediaKey extends VideoIdentity {
 }
 
 /** Every file of a video is stored under this prefix. */
-export function getVideoKeyPrefix({ ownerId, videoId }: VideoIdentity): string {
+function getVideoKeyPrefix({ ownerId, videoId }: VideoIdentity): string {
   return `videos/${ownerId}/${videoId}/`;
 }
 

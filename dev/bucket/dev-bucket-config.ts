@@ -1,6 +1,6 @@
 import type { S3Config } from '../../functions/src/media/s3-media-store';
 
-export const DEV_BUCKET_NAME = 'briefcast';
+const DEV_BUCKET_NAME = 'briefcast';
 
 export const DEV_BUCKET_CREDENTIALS = {
   region: 'us-east-1',

@@ -5,7 +5,7 @@ import { isSameYear } from 'date-fns/isSameYear';
 const DAYS_PER_WEEK = 7;
 
 /** "9:12 AM" */
-export function formatClockTime(timeMs: number): string {
+function formatClockTime(timeMs: number): string {
   return format(timeMs, 'p');
 }
 

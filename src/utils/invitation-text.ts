@@ -6,7 +6,7 @@ import { formatInviteCode } from '@domain/invites';
 import { formatShortDate } from './format-time';
 
 /** Opens Welcome with `code` filled in. */
-export function createInviteLink(code: string): string {
+function createInviteLink(code: string): string {
   return createURL(`welcome?code=${code}`);
 }
 

@@ -36,7 +36,7 @@ const MEMBER_DOCUMENTS = {
 export const ACTIVE_MEMBERS = ['owner', 'peer', 'other', 'admin', 'foreignAdmin'];
 /** Signed in, without an active Member. */
 export const INACTIVE_USERS = ['deactivated', 'deleting', 'nonMember'];
-export const IDENTITIES = [...ACTIVE_MEMBERS, ...INACTIVE_USERS, 'anonymous'];
+const IDENTITIES = [...ACTIVE_MEMBERS, ...INACTIVE_USERS, 'anonymous'];
 
 /** Loads the real rules and `documents` into a project of their own. Call it once in a file. */
 export function setUpRules(projectName, documents) {
