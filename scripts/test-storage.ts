@@ -14,7 +14,7 @@ import { startServerProcess } from './lib/server-process';
 
 const CONTRACT_SUITE_PATH = 'functions/src/media/s3-media-store.test.ts';
 // Each component also listens for gRPC, 10,000 ports higher.
-const BASE_PORTS = { master: 8_100, volume: 8_101, filer: 8_102, s3: 8_103 };
+const BASE_PORTS = { master: 8_120, volume: 8_121, filer: 8_122, s3: 8_123 };
 
 const { accessKeyId, secretAccessKey } = DEV_BUCKET_CREDENTIALS;
 const IDENTITY = {

@@ -26,6 +26,13 @@ type AppDriver = Pick<
   'launchApp' | 'navigate' | 'setAirplaneMode' | 'chooseNextFiles' | 'stallFunction'
 >;
 
+/** Runs in the page on every load, so that the style also applies after a reload. */
+function adoptStyleSheet(text: string): void {
+  const styleSheet = new CSSStyleSheet();
+  styleSheet.replaceSync(text);
+  document.adoptedStyleSheets = [styleSheet];
+}
+
 /** Runs in the page, before the bundle. */
 function definePreparation(options: LaunchOptions): void {
   globalThis.preparePreviewDevice = async (device) => {
@@ -65,11 +72,11 @@ export function createAppDriver(page: Page, addresses: DevAddresses, seed: Seed)
       await page.routeWebSocket(/\/(hot|message)$/, () => undefined);
       const session = await page.context().newCDPSession(page);
       await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
+      await page.addInitScript(adoptStyleSheet, PHONE_STYLE);
       await page.addInitScript(definePreparation, options);
       await page.goto(`${getOrigin(addresses, 'preview')}${options.path ?? '/'}`, {
         timeout: LAUNCH_TIMEOUT_MS,
       });
-      await page.addStyleTag({ content: PHONE_STYLE });
       await page.getByTestId('dev-overlay').waitFor({ state: 'attached' });
     },
     navigate: (path) => page.evaluate((href) => previewDevice.navigate(href), path),
