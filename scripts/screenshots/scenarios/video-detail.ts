@@ -101,12 +101,13 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'no-answer',
-    async run({ page, seed, launchApp, navigate, capture }) {
+    async run({ page, seed, launchApp, navigate, setAirplaneMode, capture }) {
       await launchApp({ member: seed.members.alex });
       await page.getByText('Launch site walkthrough').waitFor();
       await page.route(/google\.firestore/, () => undefined);
       await navigate(`/videos/${seed.videos.welcome.videoId}`);
       await capture('loading');
+      await setAirplaneMode(true);
       await page.getByText('Couldn’t load this video').waitFor();
       await capture('error');
     },
