@@ -83,10 +83,22 @@ test('shows "Former member" for an id that no longer exists', async () => {
   expect(await screen.findByText('Former member')).toBeOnTheScreen();
 });
 
-test('opens My profile for the member’s own id', async () => {
+test('offers only Edit profile on the member’s own profile', async () => {
   const member = await createTestMember();
 
   await renderApp({ member, initialUrl: `/members/${member.id}` });
 
-  expect(await screen.findByRole('heading', { name: 'My profile' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Edit profile' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^(Message|More options)$/ })).not.toBeOnTheScreen();
+});
+
+test('disables Report and Block offline, with the reason', async () => {
+  const { device } = await openProfile(await createTestMember());
+  await pressButton('More options');
+
+  device.setAirplaneMode(true);
+
+  for (const name of ['Report, Needs a connection', 'Block, Needs a connection']) {
+    expect(await screen.findByRole('button', { name })).toBeDisabled();
+  }
 });

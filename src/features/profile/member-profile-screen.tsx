@@ -1,8 +1,9 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { doc } from 'firebase/firestore';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FORMER_MEMBER_NAME } from '@domain/format';
 import { memberIdSchema } from '@domain/ids';
@@ -13,19 +14,17 @@ import { ErrorState } from '@/components/error-state';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { Skeleton, SkeletonBlock } from '@/components/skeleton';
-import { FORM_MARGIN, RADII, SPACING } from '@/constants/layout';
-import { useCurrentMember } from '@/hooks/use-current-member';
+import { FORM_MARGIN, SPACING } from '@/constants/layout';
 import { useLiveDocument } from '@/hooks/use-live-document';
 import { useServices } from '@/hooks/use-services';
 import { getErrorMessage } from '@/utils/error-message';
 import { isFormerMember } from '@/utils/member-text';
 
 import { MemberProfile } from './member-profile';
+import { VIDEO_HEIGHT_RATIO } from './profile-hero';
 
 export function MemberProfileScreen(): ReactNode {
   const params = useLocalSearchParams<{ memberId: string }>();
-  const currentMember = useCurrentMember();
-  if (params.memberId === currentMember.id) return <Redirect href="/profile" />;
   return (
     <DarkAppearance>
       <MemberProfileLoader memberId={memberIdSchema.safeParse(params.memberId).data} />
@@ -39,6 +38,7 @@ function MemberProfileLoader({ memberId }: { memberId: string | undefined }): Re
   const { data: member, error, retry } = useLiveDocument(memberId ? doc(members, memberId) : null);
   const isMissing = !memberId || isFormerMember(member);
   if (member && !isMissing) return <MemberProfile member={member} />;
+  if (!isMissing && !error) return <MemberProfileSkeleton />;
 
   return (
     <Screen>
@@ -57,17 +57,27 @@ function MemberProfileLoader({ memberId }: { memberId: string | undefined }): Re
           onRetry={retry}
         />
       )}
-      {!isMissing && !error && (
-        <Skeleton style={styles.skeleton}>
-          <SkeletonBlock height={360} radius={RADII.card} />
+    </Screen>
+  );
+}
+
+function MemberProfileSkeleton(): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <Screen fullBleed>
+      <Skeleton>
+        <SkeletonBlock height={useWindowDimensions().height * VIDEO_HEIGHT_RATIO} radius={0} />
+        <View style={styles.skeletonText}>
           <SkeletonBlock width="64%" height={30} />
           <SkeletonBlock width="44%" height={16} />
-        </Skeleton>
-      )}
+        </View>
+      </Skeleton>
+      <ScreenHeader variant="glass" style={[styles.header, { top: insets.top }]} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  skeleton: { gap: SPACING.lg, paddingHorizontal: FORM_MARGIN },
+  header: { position: 'absolute', left: 0, right: 0 },
+  skeletonText: { gap: SPACING.md, padding: FORM_MARGIN },
 });

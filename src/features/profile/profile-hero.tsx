@@ -16,7 +16,7 @@ import { FORM_MARGIN, PRESSED_OPACITY, RADII, SPACING } from '@/constants/layout
 
 import { usePublishedProfileVideo } from './use-profile-video';
 
-const VIDEO_HEIGHT_RATIO = 0.6;
+export const VIDEO_HEIGHT_RATIO = 0.6;
 const INITIALS_HEIGHT_RATIO = 0.44;
 
 /** The poster fills the top of the screen. Playback is full screen, so it shows the whole frame. */
