@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 
 import {
@@ -162,6 +163,21 @@ test('unsent text survives a restart', async () => {
   await app.restart(`/conversations/${maya.id}`);
 
   await waitUntil(() => expect(getComposerText()).toBe('Half a thought'));
+});
+
+test('text typed in a second screen of the conversation is in the first after Back', async () => {
+  await typeMessage('First part');
+  await pressButton('Maya Okafor, view profile');
+  await pressButton('Message');
+  await waitFor(() => expect(app.getPathname()).toBe(`/conversations/${maya.id}`));
+  await typeMessage('First part, second part');
+
+  router.dismiss(2);
+
+  await waitFor(() =>
+    expect(screen.queryAllByLabelText('Send a video', { hidden: true })).toHaveLength(0),
+  );
+  expect(getComposerText()).toBe('First part, second part');
 });
 
 test('unsent text belongs to its own conversation', async () => {
