@@ -1,3 +1,4 @@
+import { useRouter } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 
@@ -12,6 +13,7 @@ import { useProfileForm } from './use-profile-form';
 
 export function EditProfileScreen(): ReactNode {
   const form = useProfileForm();
+  const router = useRouter();
   const goBack = useGoBack();
   const { showSnackbar } = useSnackbar();
   const [discardStatus, setDiscardStatus] = useState<'idle' | 'asking' | 'confirmed'>('idle');
@@ -24,7 +26,7 @@ export function EditProfileScreen(): ReactNode {
   // Leaving waits for the render that lifts the guard above.
   const leaveAfterSave = useEffectEvent(() => {
     showSnackbar('Profile saved');
-    goBack();
+    router.dismissTo('/');
   });
   useEffect(() => {
     if (isSaved) leaveAfterSave();

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { fillFields, pressButton } from '../../../tests/support/form-actions';
 import { recordProfileVideo } from '../../../tests/support/record-profile-video';
@@ -86,11 +86,21 @@ describe('Profile setup', () => {
 });
 
 describe('Edit profile', () => {
+  test('leads to the Inbox after saving', async () => {
+    await openEditProfile();
+
+    await fillFields({ 'Job title': 'Head of Operations' });
+    await pressButton('Save');
+
+    expect(await screen.findByRole('heading', { name: 'Inbox' })).toBeOnTheScreen();
+  });
+
   test('shows the change on My profile after saving', async () => {
     await openEditProfile();
 
     await fillFields({ 'Job title': 'Head of Operations' });
     await pressButton('Save');
+    fireEvent.press(await screen.findByRole('tab', { name: 'My profile' }));
 
     expect(await screen.findByText('Head of Operations')).toBeOnTheScreen();
   });
