@@ -94,3 +94,13 @@ test('returns the allowance of an expired invite on opening', async () => {
   expect(await screen.findByText(/^Expired /)).toBeOnTheScreen();
   expect(await screen.findByText('5 invites left')).toBeOnTheScreen();
 });
+
+test('disables Create invite offline and says why', async () => {
+  const { device } = await openInvites();
+  await screen.findByText('No invites yet');
+
+  device.setAirplaneMode(true);
+
+  expect(await screen.findByText(/Connect to create invites/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Create invite' })).toBeDisabled();
+});

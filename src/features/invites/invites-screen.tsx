@@ -13,6 +13,7 @@ import { SectionHeader } from '@/components/section-header';
 import { SkeletonRows } from '@/components/skeleton-rows';
 import { SCREEN_MARGIN, SPACING } from '@/constants/layout';
 import { useAccount } from '@/hooks/use-account';
+import { useIsOnline } from '@/hooks/use-network-state';
 import { getErrorMessage } from '@/utils/error-message';
 
 import { CreateInviteButton } from './create-invite-button';
@@ -23,15 +24,16 @@ import { useInvites } from './use-invites';
 
 export function InvitesScreen(): ReactNode {
   const invitesLeft = useAccount()?.invites_left;
+  const isOnline = useIsOnline();
   return (
     <Screen>
       <ScreenHeader title="Invites" />
-      <OfflineBanner detail="Showing saved invites" style={styles.banner} />
+      <OfflineBanner detail="Connect to create invites" style={styles.banner} />
       <View style={styles.body}>
         <InviteList invitesLeft={invitesLeft} />
       </View>
       <ScreenFooter>
-        <CreateInviteButton disabled={!invitesLeft} />
+        <CreateInviteButton disabled={!invitesLeft || !isOnline} />
       </ScreenFooter>
     </Screen>
   );
