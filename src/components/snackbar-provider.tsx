@@ -11,8 +11,8 @@ import { Snackbar } from './snackbar';
 
 const SHORT_DISPLAY_MS = 3000;
 const LONG_DISPLAY_MS = 6000;
-/** Clears the tab bar and a screen's footer button. */
-const BOTTOM_OFFSET = 84;
+/** Clears the Inbox's record button and a footer of two buttons. */
+const BOTTOM_OFFSET = 140;
 
 interface SnackbarEntry extends SnackbarOptions {
   message: string;

@@ -3,7 +3,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { MEDIA_COLORS } from '@/constants/colors';
-import { MIN_TOUCH_TARGET, RADII, SPACING } from '@/constants/layout';
+import { RADII, SPACING } from '@/constants/layout';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
 import { useColorTokens } from '@/hooks/use-color-tokens';
 import type { MediaSource } from '@/hooks/use-media-source-uri';
@@ -12,6 +12,8 @@ import { formatVideoDuration } from '@domain/format';
 import { AppText } from './app-text';
 import { MediaImage } from './media-image';
 import { PlayBadge } from './play-badge';
+
+const PLAY_BADGE_SIZE = 32;
 
 interface VideoThumbnailProps extends PropsWithChildren {
   source: MediaSource;
@@ -33,7 +35,11 @@ export function VideoThumbnail({
     <View style={[styles.frame, { backgroundColor: colors.surfacePressed }, style]}>
       {!showsPlayIcon && <VideoIcon size={20} color={colors.textSecondary} />}
       <MediaImage source={source} style={StyleSheet.absoluteFill} />
-      {showsPlayIcon && <PlayBadge size={MIN_TOUCH_TARGET} />}
+      {showsPlayIcon && (
+        <View style={styles.playBadge}>
+          <PlayBadge size={PLAY_BADGE_SIZE} />
+        </View>
+      )}
       {children ? <View style={styles.overlay}>{children}</View> : null}
       {durationMs !== undefined && (
         <View style={styles.durationBadge}>
@@ -67,6 +73,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: MEDIA_COLORS.scrim,
   },
+  // In the center it would cover the speaker's face.
+  playBadge: { position: 'absolute', start: 6, bottom: 6 },
   durationBadge: {
     position: 'absolute',
     end: SPACING.xs,
