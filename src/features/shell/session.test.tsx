@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { signOut } from 'firebase/auth';
 
 import { addTestCleanup } from '../../../tests/support/cleanup';
+import { pressButton } from '../../../tests/support/form-actions';
 import { renderApp } from '../../../tests/support/render-app';
 import {
   createTestMember,
@@ -47,6 +48,19 @@ test('opens Profile setup until the member has a name', async () => {
 test('opens the Inbox for an unknown link', async () => {
   const app = await renderApp({ member: await createTestMember(), initialUrl: '/no-such-screen' });
   await waitForPathname(app, '/');
+});
+
+test('opens Welcome for an unknown link when nobody is signed in', async () => {
+  const app = await renderApp({ initialUrl: '/no-such-screen' });
+  await waitForPathname(app, '/welcome');
+});
+
+test('leads Back to Welcome from a screen that a link opened when nobody is signed in', async () => {
+  const app = await renderApp({ initialUrl: '/sign-in' });
+
+  await pressButton('Back');
+
+  await waitForPathname(app, '/welcome');
 });
 
 test('closes the open screens of a member who is deactivated', async () => {
