@@ -22,9 +22,13 @@ const FLOATING_BUTTON_SIZE = 60;
 export function InboxScreen(): ReactNode {
   const router = useRouter();
   const { sentVideoId } = useLocalSearchParams<{ sentVideoId?: string }>();
-  // A selection lasts until the next send, which returns to the top of All to show the new row.
-  const [selection, setSelection] = useState({ filter: 'all' as InboxFilter, sentVideoId });
-  const filter = selection.sentVideoId === sentVideoId ? selection.filter : 'all';
+  const [filter, setFilter] = useState<InboxFilter>('all');
+  // A send returns to the top of All to show the new row. A tab press clears the parameter.
+  const [lastSentVideoId, setLastSentVideoId] = useState(sentVideoId);
+  if (sentVideoId !== undefined && sentVideoId !== lastSentVideoId) {
+    setLastSentVideoId(sentVideoId);
+    setFilter('all');
+  }
   const { list, draftCount, isEmpty } = useInbox(filter);
 
   function openRecorder(): void {
@@ -50,14 +54,10 @@ export function InboxScreen(): ReactNode {
       />
       <OfflineBanner detail="Showing saved videos" style={styles.banner} />
       {(!isEmpty || filter !== 'all') && (
-        <InboxFilterBar
-          selectedFilter={filter}
-          draftCount={draftCount}
-          onSelect={(nextFilter) => setSelection({ filter: nextFilter, sentVideoId })}
-        />
+        <InboxFilterBar selectedFilter={filter} draftCount={draftCount} onSelect={setFilter} />
       )}
       <InboxList
-        key={`${filter} ${sentVideoId}`}
+        key={`${filter} ${lastSentVideoId}`}
         list={list}
         emptyState={<InboxEmptyState filter={filter} onRecord={openRecorder} />}
         bottomInset={FLOATING_BUTTON_SIZE + SPACING.sm}

@@ -132,6 +132,19 @@ describe('a draft', () => {
     expect(await screen.findByText('No drafts')).toBeOnTheScreen();
   });
 
+  test('that is sent leaves All selected after a visit to another tab', async () => {
+    const app = await saveDraft();
+    fireEvent.press(await findRow('Floor plan'));
+    await waitForCompose(app);
+    await pressButton('Send');
+
+    fireEvent.press(await screen.findByRole('tab', { name: 'Messages' }));
+    await screen.findByText('No conversations');
+    fireEvent.press(screen.getByRole('tab', { name: 'Inbox' }));
+
+    expect(await screen.findByRole('button', { name: 'All' })).toBeSelected();
+  });
+
   test('that is sent appears under All', async () => {
     const app = await saveDraft();
     fireEvent.press(await findRow('Floor plan'));
