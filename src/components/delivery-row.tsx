@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Link from 'lucide-react-native/icons/link-2';
-import LinkOff from 'lucide-react-native/icons/link-2-off';
+import Lock from 'lucide-react-native/icons/lock';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import Reply from 'lucide-react-native/icons/reply';
 import type { ReactNode } from 'react';
@@ -26,7 +26,7 @@ const SUMMARY_ICONS: Partial<Record<DeliverySummary['kind'], LucideIcon>> = {
   watched: CheckCheck,
   unwatched: Check,
   link: Link,
-  revokedLink: LinkOff,
+  unshared: Lock,
   reply: Reply,
   attachments: Paperclip,
 };
@@ -48,7 +48,10 @@ export function DeliveryRow({
   const openDelivery = useOpenDelivery();
   const isUnread = useUnreadPredicate();
   const isSent = isSenderDelivery(delivery);
-  const senderLine = useSenderLine(isSent ? delivery.recipient_ids : []);
+  const senderLine = useSenderLine(
+    isSent ? delivery.recipient_ids : [],
+    delivery.link_view_count !== null,
+  );
   const { kind, text } = summarizeDelivery(delivery, isInReplyList);
 
   return (

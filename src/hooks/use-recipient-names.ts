@@ -18,7 +18,8 @@ export function useRecipientNames(recipientIds: string[]): string {
 }
 
 /** The first line of a row for the member's own video. */
-export function useSenderLine(recipientIds: string[]): string {
+export function useSenderLine(recipientIds: string[], hasShareLink: boolean): string {
   const names = useRecipientNames(recipientIds);
-  return recipientIds.length > 0 ? `You to ${names}` : 'You · share link';
+  if (recipientIds.length > 0) return `You to ${names}`;
+  return hasShareLink ? 'You · share link' : 'You';
 }

@@ -14,10 +14,10 @@ function createDelivery(overrides: Partial<Delivery>) {
   return { ...defaults, ...overrides } as Delivery;
 }
 
-test('says that the link of a video without recipients has been revoked', () => {
+test('says that only the sender can watch a video with no recipient and no link', () => {
   const delivery = createDelivery({ owner_id: 'reader', recipient_ids: [] });
 
-  expect(summarizeDelivery(delivery).text).toBe('Link revoked');
+  expect(summarizeDelivery(delivery).text).toBe('Only you can watch it');
 });
 
 test('does not call a reply to a third member a reply to the reader', () => {

@@ -3,7 +3,7 @@ import { formatCount } from '@domain/format';
 import type { VideoIdentity } from '@domain/media-keys';
 
 export interface DeliverySummary {
-  kind: 'watched' | 'unwatched' | 'link' | 'revokedLink' | 'reply' | 'attachments' | 'audience';
+  kind: 'watched' | 'unwatched' | 'link' | 'unshared' | 'reply' | 'attachments' | 'audience';
   text: string;
 }
 
@@ -32,8 +32,9 @@ function summarizeSentVideo(delivery: Delivery): DeliverySummary {
       ? { kind: 'watched', text: formatWatchedCount(delivery) }
       : { kind: 'unwatched', text: 'Not watched yet' };
   }
+  // Without a view count, the link was revoked or every recipient has left.
   return delivery.link_view_count === null
-    ? { kind: 'revokedLink', text: 'Link revoked' }
+    ? { kind: 'unshared', text: 'Only you can watch it' }
     : { kind: 'link', text: formatCount(delivery.link_view_count, 'view') };
 }
 

@@ -36,7 +36,7 @@ interface SendRowProps {
 export function SendRow({ entry: { item, draft }, onPress }: SendRowProps): ReactNode {
   const retrySend = useOutboxRetry();
   const status = useOutboxStatus(item);
-  const caption = useSenderLine(getDraftRecipientIds(draft));
+  const caption = useSenderLine(getDraftRecipientIds(draft), draft.hasShareLink);
   const { thumbnailPath, durationMs } = draft.clip;
   const hasFailed = status.phase === 'failed';
 
