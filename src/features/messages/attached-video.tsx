@@ -6,7 +6,7 @@ import { ListRow } from '@/components/list-row';
 import { ListSection } from '@/components/list-section';
 import { useDelivery } from '@/hooks/use-delivery';
 
-import { VIDEO_DELETED_LABEL } from './message-text';
+import { VIDEO_DELETED_LABEL } from './message-labels';
 import { SentVideoRow } from './sent-video-row';
 
 interface AttachedVideoProps {

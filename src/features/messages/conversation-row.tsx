@@ -20,7 +20,7 @@ import { formatListTime } from '@/utils/format-time';
 import { getMemberName } from '@/utils/member-text';
 
 import type { ConversationSummary } from './conversation-summaries';
-import { VIDEO_DELETED_LABEL } from './message-text';
+import { VIDEO_DELETED_LABEL } from './message-labels';
 
 const SEND_STATE_LABELS = { delivered: '', pending: 'Waiting to send', failed: 'Not sent' };
 

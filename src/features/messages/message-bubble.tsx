@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, Text } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/app-text';
+import { LinkedText } from '@/components/linked-text';
 import { PRESSED_OPACITY } from '@/constants/layout';
 import { useColorTokens } from '@/hooks/use-color-tokens';
-import { useOpenUrl } from '@/hooks/use-open-url';
 
 import { BUBBLE_RADIUS } from './bubble-layout';
-import { getTextDirection, splitLinks } from './message-text';
 
 interface MessageBubbleProps {
   text: string;
@@ -20,7 +18,6 @@ interface MessageBubbleProps {
 export function MessageBubble(props: MessageBubbleProps): ReactNode {
   const { text, isOwn, isPending, onShowOptions } = props;
   const colors = useColorTokens();
-  const openUrl = useOpenUrl();
 
   return (
     <Pressable
@@ -37,23 +34,11 @@ export function MessageBubble(props: MessageBubbleProps): ReactNode {
         pressed && styles.pressed,
       ]}
     >
-      <AppText color={isOwn ? 'onInverse' : 'text'} style={styles[getTextDirection(text)]}>
-        {splitLinks(text).map(({ text: segmentText, url }, index) =>
-          url === null ? (
-            segmentText
-          ) : (
-            <Text
-              key={index}
-              role="link"
-              onPress={() => openUrl(url)}
-              onLongPress={onShowOptions}
-              style={styles.link}
-            >
-              {segmentText}
-            </Text>
-          ),
-        )}
-      </AppText>
+      <LinkedText
+        text={text}
+        color={isOwn ? 'onInverse' : 'text'}
+        onLongPressLink={onShowOptions}
+      />
     </Pressable>
   );
 }
@@ -67,7 +52,4 @@ const styles = StyleSheet.create({
     borderCurve: 'continuous',
   },
   pressed: { opacity: PRESSED_OPACITY },
-  ltr: { writingDirection: 'ltr', textAlign: 'left' },
-  rtl: { writingDirection: 'rtl', textAlign: 'right' },
-  link: { textDecorationLine: 'underline' },
 });

@@ -12,8 +12,8 @@ import { useOutboxItems } from '@/hooks/use-outbox-items';
 import { useTodayMs } from '@/hooks/use-today';
 import type { MessageInput } from '@/services/outbox/outbox-types';
 import { formatDayAndTime } from '@/utils/format-time';
+import { splitLinks } from '@/utils/text-segments';
 
-import { splitLinks } from './message-text';
 import type { TimelineEntry } from './timeline';
 import { useCopyMessage } from './use-copy-message';
 

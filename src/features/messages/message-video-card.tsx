@@ -18,7 +18,7 @@ import { useTransferStatus } from '@/hooks/use-transfer-status';
 import type { VideoDraft } from '@/services/drafts/draft-types';
 
 import { BUBBLE_RADIUS } from './bubble-layout';
-import { VIDEO_DELETED_LABEL } from './message-text';
+import { VIDEO_DELETED_LABEL } from './message-labels';
 
 const CARD_WIDTH = 208;
 const THUMBNAIL_HEIGHT = 260;

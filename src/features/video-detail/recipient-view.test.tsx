@@ -50,6 +50,15 @@ describe('the content', () => {
     expect(await screen.findByText('The pad is ready.')).toBeOnTheScreen();
   });
 
+  test('opens an address that is written in the text', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    await openReceivedVideo({ body: 'The plan is at example.com/permits.' });
+
+    fireEvent.press(await screen.findByRole('link', { name: 'example.com/permits' }));
+
+    expect(openUrl).toHaveBeenCalledWith('https://example.com/permits');
+  });
+
   test('lists several other recipients without their viewed state', async () => {
     const jun = await createTestMember({ display_name: 'Jun Park' });
     await openReceivedVideo({ recipients: [maya, tom, jun] });

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
+import { LinkedText } from '@/components/linked-text';
 import { MemberAvatar } from '@/components/member-avatar';
 import { MemberName } from '@/components/member-name';
 import { MIN_TOUCH_TARGET, PRESSED_OPACITY, SPACING } from '@/constants/layout';
@@ -26,7 +27,8 @@ function useAudienceLine(delivery: Delivery | null): string | null {
   const onlyOtherName = getMemberName(useMember((otherIds.length === 1 && otherIds[0]) || null));
 
   if (delivery === null) return null;
-  if (isSent) return otherIds.length > 0 ? `To ${recipientNames}` : 'Shared by link';
+  if (isSent && otherIds.length > 0) return `To ${recipientNames}`;
+  if (isSent) return delivery.link_view_count === null ? 'Not shared' : 'Shared by link';
   return onlyOtherName ? `To you and ${onlyOtherName}` : formatAudience(delivery);
 }
 
@@ -67,11 +69,7 @@ export function VideoDescription({ overview }: { overview: VideoOverview }): Rea
           </AppText>
         </View>
       </Pressable>
-      {video?.body ? (
-        <AppText variant="subhead" selectable>
-          {video.body}
-        </AppText>
-      ) : null}
+      {video?.body ? <LinkedText text={video.body} variant="subhead" selectable /> : null}
       {error && <SectionError subject="the text" onRetry={retry} />}
     </View>
   );

@@ -6,9 +6,7 @@ export interface TextSegment {
   url: string | null;
 }
 
-export const VIDEO_DELETED_LABEL = 'Video deleted';
-
-// Other schemes, such as the app's own, would let a message trigger actions on the device.
+// Other schemes, such as the app's own, would let a member's text trigger actions on the device.
 const OPENABLE_URL = /^(https?:\/\/|mailto:)/i;
 const RIGHT_TO_LEFT_LETTER =
   /[\p{Script=Arabic}\p{Script=Hebrew}\p{Script=Syriac}\p{Script=Thaana}\p{Script=Nko}]/u;

@@ -1,4 +1,4 @@
-import { getTextDirection, splitLinks } from './message-text';
+import { getTextDirection, splitLinks } from './text-segments';
 
 function getUrls(text) {
   return splitLinks(text).flatMap(({ url }) => url ?? []);

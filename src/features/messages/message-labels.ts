@@ -1,0 +1,1 @@
+export const VIDEO_DELETED_LABEL = 'Video deleted';
