@@ -11,7 +11,7 @@ const SHEET_STYLE = `
   figure { display: grid; gap: 12px; margin: 0; justify-items: center; }
   img { height: 720px; border-radius: 28px; }`;
 
-async function renderImage(filePath: string): Promise<string> {
+export async function renderImage(filePath: string): Promise<string> {
   return `<img src="data:image/png;base64,${await readFile(filePath, 'base64')}">`;
 }
 

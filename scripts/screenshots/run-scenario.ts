@@ -33,14 +33,19 @@ export interface ScenarioResult {
   errors: string[];
 }
 
+/** Waits, because the app can miss a change that is directly followed by a navigation. */
+async function setColorScheme(page: Page, colorScheme: 'light' | 'dark'): Promise<void> {
+  await page.emulateMedia({ colorScheme });
+  await page.waitForTimeout(REPAINT_DELAY_MS);
+}
+
 async function captureScheme(
   page: Page,
   colorScheme: 'light' | 'dark',
   pathPrefix: string,
 ): Promise<string> {
   const filePath = `${pathPrefix}.${colorScheme}.png`;
-  await page.emulateMedia({ colorScheme });
-  await page.waitForTimeout(REPAINT_DELAY_MS);
+  await setColorScheme(page, colorScheme);
   await page.waitForFunction(() =>
     Array.from(document.images).every((image) => image.complete || image.loading === 'lazy'),
   );
@@ -84,7 +89,7 @@ export async function runScenario(
     await waitForMedia();
     const lightPath = await captureScheme(page, 'light', pathPrefix);
     const darkPath = await captureScheme(page, 'dark', pathPrefix);
-    await page.emulateMedia({ colorScheme: 'light' });
+    await setColorScheme(page, 'light');
     screenshots.push({ name, lightPath, darkPath });
   }
 

@@ -1,10 +1,12 @@
 import { mkdir, readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
+import { parseArgs } from 'node:util';
 
 import { BUILD_DIRECTORY } from '../lib/paths';
 import { runScript } from '../lib/run-script';
 import { writeContactSheets } from './contact-sheets';
 import { openScenarioEnvironment } from './open-environment';
+import { writeReadmeStrip } from './readme-strip';
 import { runScenario, type ScenarioEnvironment, type Screenshot } from './run-scenario';
 import type { Scenario } from './scenario';
 
@@ -63,7 +65,17 @@ async function runGroup(environment: ScenarioEnvironment, group: ScenarioGroup):
 }
 
 runScript(async () => {
-  const groups = await loadScenarioGroups(process.argv.slice(2));
+  const { values, positionals: filters } = parseArgs({
+    options: { readme: { type: 'boolean' } },
+    allowPositionals: true,
+  });
+  if (values.readme) {
+    const directory = path.join(OUTPUT_DIRECTORY, 'readme');
+    console.log(await writeReadmeStrip(await openScenarioEnvironment(), directory));
+    return;
+  }
+
+  const groups = await loadScenarioGroups(filters);
   const environment = await openScenarioEnvironment();
   let failureCount = 0;
   for (const group of groups) failureCount += await runGroup(environment, group);
