@@ -60,20 +60,20 @@ export function startCameraRecording(
     clearTimeout(limitTimeoutId);
     const clock = status === 'recording' ? startClock(state.clock) : stopClock(state.clock);
     if (status === 'recording') {
-      limitTimeoutId = setTimeout(() => stop('finished'), getRemainingMs(clock));
+      limitTimeoutId = setTimeout(() => stopRecording('finished'), getRemainingMs(clock));
     }
     state = { ...state, status, clock };
     onStateChange(state);
   }
 
-  function finish(uri: string | null): void {
+  function finishRecording(uri: string | null): void {
     clearInterval(stopIntervalId);
     if (stopReason === null) setStatus('stopping');
     stopReason ??= 'interrupted';
     resolveResult({ uri, reason: stopReason });
   }
 
-  function stop(reason: StopReason): void {
+  function stopRecording(reason: StopReason): void {
     if (stopReason !== null) return;
     stopReason = reason;
     setStatus('stopping');
@@ -83,7 +83,7 @@ export function startCameraRecording(
     let attemptCount = 1;
     stopIntervalId = setInterval(() => {
       attemptCount += 1;
-      if (attemptCount > MAX_STOP_ATTEMPT_COUNT) finish(null);
+      if (attemptCount > MAX_STOP_ATTEMPT_COUNT) finishRecording(null);
       else camera.stop();
     }, STOP_INTERVAL_MS);
     camera.stop();
@@ -93,10 +93,10 @@ export function startCameraRecording(
     if (stopReason !== null) return;
     setStatus(state.status === 'paused' ? 'recording' : 'paused');
     // The camera reports no pause state, so after a failed toggle the clock cannot be trusted.
-    camera.togglePause().catch(() => stop('interrupted'));
+    camera.togglePause().catch(() => stopRecording('interrupted'));
   }
 
   setStatus('recording');
-  camera.record(MAX_VIDEO_DURATION_MS / 1000).then(finish, () => finish(null));
-  return { result, stop, togglePause };
+  camera.record(MAX_VIDEO_DURATION_MS / 1000).then(finishRecording, () => finishRecording(null));
+  return { result, stop: stopRecording, togglePause };
 }

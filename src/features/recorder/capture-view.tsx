@@ -40,13 +40,13 @@ export function CaptureView({ target, onSaved, onClose }: CaptureViewProps): Rea
   const flow = useCaptureFlow({
     target,
     notes: notes.text,
-    onSaved: (take) => exit(() => onSaved(take)),
-    onDiscardAndClose: () => exit(onClose),
+    onSaved: (take) => exitScreen(() => onSaved(take)),
+    onDiscardAndClose: () => exitScreen(onClose),
   });
   const { recording, savingSource } = flow;
   const isRecording = recording.status !== 'idle';
   const isSaving = savingSource !== null || recording.status === 'stopping';
-  const { exit, isExiting } = useExitGuard(
+  const { exitScreen, isExiting } = useExitGuard(
     isRecording || isSaving || notes.isUnsaved,
     requestClose,
   );
@@ -58,7 +58,7 @@ export function CaptureView({ target, onSaved, onClose }: CaptureViewProps): Rea
     if (isSaving) return;
     if (isRecording) setPrompt('closeRecording');
     else if (notes.isUnsaved) setPrompt('discardNotes');
-    else exit(onClose);
+    else exitScreen(onClose);
   }
 
   function handlePreviewError(): void {
@@ -148,7 +148,7 @@ export function CaptureView({ target, onSaved, onClose }: CaptureViewProps): Rea
         prompt={prompt}
         onClose={() => setPrompt(null)}
         onStop={recording.stop}
-        onDiscardNotes={() => exit(onClose)}
+        onDiscardNotes={() => exitScreen(onClose)}
       />
     </Screen>
   );

@@ -5,7 +5,7 @@ import { useEffect, useRef, useState } from 'react';
 interface ExitGuard {
   isExiting: boolean;
   /** Lifts the guard, then calls `navigate` once the screen has focus. */
-  exit(navigate: () => void): void;
+  exitScreen(navigate: () => void): void;
 }
 
 /** While `isGuarded`, Android's back button calls `onBlockedExit` instead of leaving. */
@@ -22,10 +22,10 @@ export function useExitGuard(isGuarded: boolean, onBlockedExit: () => void): Exi
     pendingNavigation.current = null;
   }, [isExiting, isFocused]);
 
-  function exit(navigate: () => void): void {
+  function exitScreen(navigate: () => void): void {
     pendingNavigation.current = navigate;
     setIsExiting(true);
   }
 
-  return { isExiting, exit };
+  return { isExiting, exitScreen };
 }
