@@ -8,6 +8,8 @@ import type { LiveQuery, LiveSource } from './live-source';
 
 // Firestore also answers from memory for a moment while it is connected and catching up.
 const CONFIRMATION_TIMEOUT_MS = 5_000;
+// On a connection that has stalled, a new listener receives no snapshot at all.
+const FIRST_ANSWER_TIMEOUT_MS = 10_000;
 
 interface SubscriptionCallbacks<Data> {
   onData(data: Data): void;
@@ -28,10 +30,11 @@ export class LiveSubscription<Data> {
   ) {
     this.source = liveQuery.createSource({
       onData: (data) => this.handleData(data),
-      onUnconfirmed: () => this.handleUnconfirmed(),
+      // A lost connection raises no listener error; the snapshots just stop being confirmed.
+      onUnconfirmed: () => this.expectConfirmation(CONFIRMATION_TIMEOUT_MS),
       onError: (error) => this.handleError(error),
     });
-    this.source.start();
+    this.start();
   }
 
   loadMore(): void {
@@ -41,7 +44,7 @@ export class LiveSubscription<Data> {
   /** Resolves at the next data or failure. */
   restart(): Promise<void> {
     this.stop();
-    this.source.start();
+    this.start();
     return new Promise((resolve) => this.outcomeResolvers.push(resolve));
   }
 
@@ -49,6 +52,11 @@ export class LiveSubscription<Data> {
     this.source.stop();
     clearTimeout(this.retryTimer);
     this.finishWaiting();
+  }
+
+  private start(): void {
+    this.expectConfirmation(FIRST_ANSWER_TIMEOUT_MS);
+    this.source.start();
   }
 
   private finishWaiting(): void {
@@ -63,18 +71,17 @@ export class LiveSubscription<Data> {
     this.callbacks.onData(data);
   }
 
-  // A lost connection raises no listener error; the snapshots just stop being confirmed.
-  private handleUnconfirmed(): void {
+  private expectConfirmation(timeoutMs: number): void {
     this.confirmationTimer ??= setTimeout(() => {
       this.finishWaiting();
       this.callbacks.onFailure(new ConnectionError());
-    }, CONFIRMATION_TIMEOUT_MS);
+    }, timeoutMs);
   }
 
   private handleError(error: FirestoreError): void {
     this.stop();
     this.errorCount = Math.min(this.errorCount + 1, MAX_ATTEMPT_COUNT);
-    this.retryTimer = setTimeout(() => this.source.start(), getRetryWaitMs(this.errorCount));
+    this.retryTimer = setTimeout(() => this.start(), getRetryWaitMs(this.errorCount));
     if (error.code === 'permission-denied') {
       this.callbacks.onData(this.liveQuery.deniedData);
     } else {
