@@ -11,6 +11,7 @@ const CONTENT_TYPE_SUFFIX = '.content-type';
 /** Keeps each object as a file, and each multipart upload as a directory of numbered parts. */
 export class DiskStorage {
   private readonly directory: string;
+  private readonly completionsByUploadId = new Map<string, Promise<void>>();
 
   constructor(directory: string) {
     this.directory = path.resolve(directory);
@@ -68,15 +69,24 @@ export class DiskStorage {
     );
   }
 
-  async completeUpload(key: string, uploadId: string): Promise<void> {
-    const contentType = await readFile(this.getUploadPath(uploadId) + CONTENT_TYPE_SUFFIX, 'utf8');
-    await this.writeObject(key, contentType, this.readParts(uploadId));
-    await this.deleteUpload(uploadId);
+  /** A concurrent call joins the first, which deletes the parts that it would read. */
+  completeUpload(key: string, uploadId: string): Promise<void> {
+    const completion =
+      this.completionsByUploadId.get(uploadId) ??
+      this.assembleObject(key, uploadId).finally(() => this.completionsByUploadId.delete(uploadId));
+    this.completionsByUploadId.set(uploadId, completion);
+    return completion;
   }
 
   async deleteUpload(uploadId: string): Promise<void> {
     await rm(this.getUploadPath(uploadId), { recursive: true, force: true });
     await rm(this.getUploadPath(uploadId) + CONTENT_TYPE_SUFFIX, { force: true });
+  }
+
+  private async assembleObject(key: string, uploadId: string): Promise<void> {
+    const contentType = await readFile(this.getUploadPath(uploadId) + CONTENT_TYPE_SUFFIX, 'utf8');
+    await this.writeObject(key, contentType, this.readParts(uploadId));
+    await this.deleteUpload(uploadId);
   }
 
   private getUploadPath(uploadId: string): string {
