@@ -13,6 +13,7 @@ import { renderApp } from '../support/render-app';
 import { readDocuments, readVideo } from '../support/stored-documents';
 import { openTestPage } from '../support/test-browser';
 import { sendTestVideo, testContext } from '../support/test-server';
+import { waitUntil } from '../support/wait-until';
 
 const UNAVAILABLE_TEXT = 'This video is no longer available';
 
@@ -46,7 +47,9 @@ test('check 6: a copied link plays signed out, lists the attachments and counts 
   const page = await openCopiedLink(sender);
   await page.getByRole('button', { name: /^Play video/ }).click();
 
-  await page.waitForFunction('document.querySelector("video").currentTime > 0.5');
+  await waitUntil(async () =>
+    expect(await page.evaluate('document.querySelector("video").currentTime')).toBeGreaterThan(0.5),
+  );
   expect(await page.evaluate('document.querySelector("video").videoWidth')).toBeGreaterThan(0);
   expect(await page.getByRole('link', { name: /Site report\.pdf/ }).count()).toBe(1);
   expect(await page.getByRole('link', { name: /example\.com/ }).count()).toBe(1);
