@@ -83,7 +83,7 @@ export async function runScenario(
   const screenshots: Screenshot[] = [];
   const temporaryMembers: DevMember[] = [];
 
-  async function capture(stateName?: string): Promise<void> {
+  async function captureState(stateName?: string): Promise<void> {
     const name = stateName ? `${scenario.name}-${stateName}` : scenario.name;
     const pathPrefix = path.join(outputDirectory, name);
     await waitForMedia();
@@ -99,17 +99,17 @@ export async function runScenario(
       page,
       seed,
       server,
-      capture,
+      capture: captureState,
       async createMember(overrides) {
         const member = await createMember(server, overrides);
         temporaryMembers.push(member);
         return member;
       },
     });
-    if (screenshots.length === 0) await capture();
+    if (screenshots.length === 0) await captureState();
   } catch (error) {
     errors.push(String(error));
-    await capture('failed');
+    await captureState('failed');
   } finally {
     await page.close();
     server.clock.reset();

@@ -24,17 +24,17 @@ function useFileExport(runExport: () => Promise<void>, failureMessage: string): 
   const { showSnackbar } = useSnackbar();
   const { mutate, isPending } = useMutation({ mutationFn: runExport });
 
-  function start(): void {
+  function startExport(): void {
     mutate(undefined, {
       onError: (error) => {
         const cause = getErrorMessage(network.getState().isOnline ? error : new ConnectionError());
-        const action = { label: 'Retry', onPress: start };
+        const action = { label: 'Retry', onPress: startExport };
         showSnackbar(`${failureMessage} ${cause}`, { tone: 'error', action });
       },
     });
   }
 
-  return { isPending, start };
+  return { isPending, start: startExport };
 }
 
 /** Downloads a document and hands it to the system sheet under its own name. */

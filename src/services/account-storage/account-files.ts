@@ -58,7 +58,7 @@ export function createAccountFiles(
     }
   }
 
-  async function remove(paths: string[]): Promise<void> {
+  async function removeFiles(paths: string[]): Promise<void> {
     for (const path of paths) {
       await logIfRejected(`Removing ${path}`, fileStore.remove(resolveUri(path)));
     }
@@ -67,8 +67,8 @@ export function createAccountFiles(
   async function removeAllExcept(usedPaths: Set<string>): Promise<void> {
     const files = await fileStore.listFiles(resolveUri(directoryPath));
     const paths = files.map((file) => `${directoryPath}/${file.name}`);
-    await remove(paths.filter((path) => !usedPaths.has(path)));
+    await removeFiles(paths.filter((path) => !usedPaths.has(path)));
   }
 
-  return { createPath, resolveUri, importFiles, remove, removeAllExcept };
+  return { createPath, resolveUri, importFiles, remove: removeFiles, removeAllExcept };
 }

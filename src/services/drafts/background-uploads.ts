@@ -58,20 +58,20 @@ export function createBackgroundUploads(
     }
   }
 
-  function refresh(draftId: string): void {
+  function refreshUpload(draftId: string): void {
     if (startedDraftIds.has(draftId)) void runAttempt(draftId, 1);
   }
 
   return {
-    refresh,
+    refresh: refreshUpload,
     start(draftId) {
       const draft = records.findDraft(draftId);
       if (!draft) return;
       uploader.clearRefusals(draft.videoId);
       startedDraftIds.add(draftId);
-      refresh(draftId);
+      refreshUpload(draftId);
     },
-    refreshAll: () => startedDraftIds.forEach(refresh),
+    refreshAll: () => startedDraftIds.forEach(refreshUpload),
     cancelRetries() {
       retryCancellersByDraftId.forEach((cancelRetry) => cancelRetry());
       retryCancellersByDraftId.clear();

@@ -87,7 +87,7 @@ export async function openCachedFiles(options: CachedFilesOptions): Promise<Cach
     return uri;
   }
 
-  async function remove(keys: string[]): Promise<void> {
+  async function removeFiles(keys: string[]): Promise<void> {
     keys.forEach((key) => index.delete(key));
     await Promise.all(keys.map((key) => fileStore.remove(getFileUri(key))));
   }
@@ -96,14 +96,14 @@ export async function openCachedFiles(options: CachedFilesOptions): Promise<Cach
 
   return {
     findUri,
-    remove,
+    remove: removeFiles,
     saveOrder,
     getPartialUri: (name) => resolveUri(`partial/${name}`),
     listKeys: () => [...index.keys()],
     async add(key, sourceUri) {
       await fileStore.move(sourceUri, getFileUri(key));
       await findUri(key);
-      await remove(selectKeysToEvict(index, key, capacity));
+      await removeFiles(selectKeysToEvict(index, key, capacity));
       return getFileUri(key);
     },
     async clear() {

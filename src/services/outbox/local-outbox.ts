@@ -66,7 +66,7 @@ export function createLocalOutbox(
     return { ...changes, payload: { type: 'video', draft } };
   }
 
-  async function retry(localId: string): Promise<void> {
+  async function retryItem(localId: string): Promise<void> {
     const item = await readItem(context, localId);
     if (item?.state !== 'failed') return;
     if (item.failure_reason !== 'sendCancelled') return scheduler.restart(localId);
@@ -80,7 +80,7 @@ export function createLocalOutbox(
     state: records.items,
     sendDraft,
     sendMessage,
-    retry,
+    retry: retryItem,
     flush: scheduler.flush,
     subscribeToEvents: events.subscribe,
     markVideoViewed: (videoId) =>

@@ -12,17 +12,17 @@ export function createOutboxEvents(): OutboxEvents {
   const listeners = new Set<Listener>();
   const pendingEvents: OutboxEvent[] = [];
 
-  function emit(event: OutboxEvent): void {
+  function emitEvent(event: OutboxEvent): void {
     if (listeners.size === 0) pendingEvents.push(event);
     listeners.forEach((listener) => listener(event));
   }
 
   return {
-    emit,
+    emit: emitEvent,
     subscribe(listener) {
       listeners.add(listener);
       // The delay lets every component of the same render subscribe first.
-      queueMicrotask(() => pendingEvents.splice(0).forEach(emit));
+      queueMicrotask(() => pendingEvents.splice(0).forEach(emitEvent));
       return () => void listeners.delete(listener);
     },
   };

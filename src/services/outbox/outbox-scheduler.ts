@@ -105,7 +105,7 @@ export function createOutboxScheduler(
     }
   }
 
-  function interrupt(localId: string): void {
+  function interruptAttempt(localId: string): void {
     cancelWait(localId);
     const controller = attemptsByLocalId.get(localId);
     if (!controller) return;
@@ -116,9 +116,9 @@ export function createOutboxScheduler(
     void updateItem(context, localId, requeue, BEST_EFFORT);
   }
 
-  function suspend(localId: string): () => void {
+  function suspendItem(localId: string): () => void {
     suspendedIds.add(localId);
-    interrupt(localId);
+    interruptAttempt(localId);
     return () => {
       suspendedIds.delete(localId);
       startDueAttempts();
@@ -128,13 +128,13 @@ export function createOutboxScheduler(
   records.items.subscribe(startDueAttempts);
 
   return {
-    suspend,
+    suspend: suspendItem,
     flush() {
       [...waitCancellersByLocalId.keys()].forEach(cancelWait);
       startDueAttempts();
     },
     interruptAll() {
-      [...attemptsByLocalId.keys(), ...waitCancellersByLocalId.keys()].forEach(interrupt);
+      [...attemptsByLocalId.keys(), ...waitCancellersByLocalId.keys()].forEach(interruptAttempt);
     },
     restart(localId) {
       cancelWait(localId);
