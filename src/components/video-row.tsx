@@ -6,6 +6,7 @@ import type { ColorName } from '@/constants/colors';
 import { MIN_TOUCH_TARGET, RADII, SPACING } from '@/constants/layout';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
 import { useColorTokens } from '@/hooks/use-color-tokens';
+import { useTodayMs } from '@/hooks/use-today';
 import { formatListTime } from '@/utils/format-time';
 import { formatCount } from '@domain/format';
 
@@ -41,7 +42,7 @@ export function VideoRow({
 }: VideoRowProps): ReactNode {
   const colors = useColorTokens();
   const lineCount = useWindowDimensions().fontScale > MAX_COMPACT_FONT_SCALE ? 2 : 1;
-  const time = formatListTime(timeMs);
+  const time = formatListTime(timeMs, useTodayMs());
   const duration = formatCount(Math.round(durationMs / 1000), 'second');
   const nameParts = [caption, title, duration, isUnread && 'unread', detailText, time];
 

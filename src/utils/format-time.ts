@@ -15,7 +15,7 @@ export function formatShortDate(timeMs: number, nowMs = Date.now()): string {
 }
 
 /** "Today", "Yesterday", "Thursday" or "Jan 4". */
-export function formatDay(timeMs: number, nowMs = Date.now()): string {
+export function formatDay(timeMs: number, nowMs: number): string {
   const dayCount = differenceInCalendarDays(nowMs, timeMs);
   if (dayCount <= 0) {
     return 'Today';
@@ -27,13 +27,13 @@ export function formatDay(timeMs: number, nowMs = Date.now()): string {
 }
 
 /** The clock time for today, and the day otherwise. */
-export function formatListTime(timeMs: number, nowMs = Date.now()): string {
+export function formatListTime(timeMs: number, nowMs: number): string {
   const isToday = differenceInCalendarDays(nowMs, timeMs) <= 0;
   return isToday ? formatClockTime(timeMs) : formatDay(timeMs, nowMs);
 }
 
 /** For use inside a sentence: "9:12 AM", "yesterday, 4:20 PM" or "Jan 4, 4:20 PM". */
-export function formatDayAndTime(timeMs: number, nowMs = Date.now()): string {
+export function formatDayAndTime(timeMs: number, nowMs: number): string {
   const dayCount = differenceInCalendarDays(nowMs, timeMs);
   if (dayCount <= 0) {
     return formatClockTime(timeMs);

@@ -10,6 +10,7 @@ import { useColorTokens } from '@/hooks/use-color-tokens';
 import { useLiveList } from '@/hooks/use-live-list';
 import { useMember } from '@/hooks/use-member';
 import { useServices } from '@/hooks/use-services';
+import { useTodayMs } from '@/hooks/use-today';
 import { createAudienceQuery, DELIVERY_PAGE_SIZE } from '@/services/delivery-queries';
 import { formatWatchedCount, isSenderDelivery } from '@/utils/delivery-summary';
 import { formatDayAndTime } from '@/utils/format-time';
@@ -34,6 +35,7 @@ interface Recipient {
 export function WatchedBySection({ senderDelivery }: { senderDelivery: Delivery }): ReactNode {
   const { owner_id: ownerId, video_id: videoId, recipient_ids: recipientIds } = senderDelivery;
   const { collections } = useServices().backend;
+  const todayMs = useTodayMs();
   const audience = useLiveList(
     ['audience', videoId],
     recipientIds.length > 0 ? createAudienceQuery(collections, ownerId, videoId) : null,
@@ -53,7 +55,8 @@ export function WatchedBySection({ senderDelivery }: { senderDelivery: Delivery 
     .filter((delivery) => !isSenderDelivery(delivery))
     .map(({ recipient_id: memberId, viewed_at: viewedAt, reaction }) => ({
       memberId,
-      status: viewedAt === null ? 'Not watched yet' : `Watched ${formatDayAndTime(viewedAt)}`,
+      status:
+        viewedAt === null ? 'Not watched yet' : `Watched ${formatDayAndTime(viewedAt, todayMs)}`,
       reaction,
     }));
   return (

@@ -9,6 +9,7 @@ import { MemberName } from '@/components/member-name';
 import { MIN_TOUCH_TARGET, PRESSED_OPACITY, SPACING } from '@/constants/layout';
 import { useMember } from '@/hooks/use-member';
 import { useRecipientNames } from '@/hooks/use-recipient-names';
+import { useTodayMs } from '@/hooks/use-today';
 import { useVideo } from '@/hooks/use-video';
 import { formatAudience, isSenderDelivery } from '@/utils/delivery-summary';
 import { formatListTime } from '@/utils/format-time';
@@ -40,7 +41,7 @@ export function VideoDescription({ overview }: { overview: VideoOverview }): Rea
   const ownerName = getMemberName(owner) || overview.delivery?.owner_name;
   const details = joinDetails(
     useAudienceLine(overview.delivery),
-    formatListTime(overview.sentAtMs),
+    formatListTime(overview.sentAtMs, useTodayMs()),
   );
 
   return (
