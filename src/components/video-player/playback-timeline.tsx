@@ -64,7 +64,8 @@ export function PlaybackTimeline({
       <GestureDetector gesture={Gesture.Race(dragGesture, tapGesture)}>
         <View
           accessible
-          role="slider"
+          // `role="slider"` does not give the view the trait that VoiceOver adjusts by swiping.
+          accessibilityRole="adjustable"
           aria-label="Playback position"
           aria-valuetext={`${positionLabel} of ${durationLabel}`}
           accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}

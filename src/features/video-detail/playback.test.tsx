@@ -44,7 +44,7 @@ test('pauses and resumes', async () => {
 test('lets a screen reader scrub in steps, within the clip', async () => {
   const { player } = await startPlayback();
   player.simulateProgress(4);
-  const slider = await screen.findByRole('slider', { value: { text: '0:04 of 0:12' } });
+  const slider = await screen.findByRole('adjustable', { value: { text: '0:04 of 0:12' } });
 
   fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
   expect(player.currentTime).toBe(9);
