@@ -1,6 +1,6 @@
 import Building from 'lucide-react-native/icons/building-2';
 import type { ReactNode } from 'react';
-import { Modal, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/button';
 import { InlineError } from '@/components/inline-error';
@@ -9,6 +9,7 @@ import { ListSection } from '@/components/list-section';
 import { MemberSearchList, SelectionMark } from '@/components/member-search-list';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
+import { ScreenModal } from '@/components/screen-modal';
 import { SCREEN_MARGIN, SPACING } from '@/constants/layout';
 import { useCurrentMember } from '@/hooks/use-current-member';
 import { getErrorMessage } from '@/utils/error-message';
@@ -43,13 +44,7 @@ export function RecipientPicker({ visible, selection, onClose }: RecipientPicker
   }
 
   return (
-    <Modal
-      visible={visible}
-      animationType="slide"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
+    <ScreenModal visible={visible} animationType="slide" onRequestClose={onClose}>
       <Screen>
         <ScreenHeader
           title={selectedCount === 0 ? 'Recipients' : `${selectedCount} selected`}
@@ -83,7 +78,7 @@ export function RecipientPicker({ visible, selection, onClose }: RecipientPicker
           }
         />
       </Screen>
-    </Modal>
+    </ScreenModal>
   );
 }
 
