@@ -1,12 +1,14 @@
 import { FieldValue } from 'firebase-admin/firestore';
+import pMap from 'p-map';
 
 import { forEachPage, writeEachDocument } from '../for-each-page';
-import { removeDiscardedFiles, type MediaFile } from '../media/media-files';
 import type { ServerContext } from '../server-context';
-import { eraseVideoDocuments } from '../videos/erase-video';
+import { eraseVideo } from '../videos/erase-video';
 import { anonymizeConversations } from './anonymize-conversations';
 import { deleteAuthUser } from './auth-users';
 import { removeRecipient } from './remove-recipient';
+
+const CONCURRENCY = 8;
 
 async function eraseInvites({ collections }: ServerContext, memberId: string): Promise<void> {
   await writeEachDocument(
@@ -24,12 +26,8 @@ async function eraseInvites({ collections }: ServerContext, memberId: string): P
 function eraseVideos(context: ServerContext, memberId: string): Promise<void> {
   const videos = context.collections.videos.where('owner_id', '==', memberId);
   return forEachPage(videos, async (snapshots) => {
-    const files: MediaFile[] = [];
-    // One transaction at a time, because concurrent ones contend for their query locks.
-    for (const { id } of snapshots.filter((snapshot) => snapshot.data().status !== 'deleted')) {
-      files.push(...(await eraseVideoDocuments(context, id)));
-    }
-    await removeDiscardedFiles(context, files);
+    const remaining = snapshots.filter((snapshot) => snapshot.data().status !== 'deleted');
+    await pMap(remaining, ({ id }) => eraseVideo(context, id), { concurrency: CONCURRENCY });
   });
 }
 

@@ -9,20 +9,19 @@ import type { DatabaseContext } from '../server-context';
 
 const CONCURRENCY = 16;
 
-/** `recipient_ids` is not indexed, because one send to 200 members would write 40,000 entries. */
-function removeFromRecipientLists(
+/** The member is listed in the sender's delivery and in those of the same send. */
+async function removeFromRecipientLists(
   { firestore, collections }: DatabaseContext,
-  { video_id, recipient_id }: Delivery,
+  { video_id, owner_id, recipient_id, recipient_ids }: Delivery,
 ): Promise<void> {
-  return forEachPage(collections.deliveries.where('video_id', '==', video_id), (snapshots) => {
-    const batch = firestore.batch();
-    for (const snapshot of snapshots) {
-      if (snapshot.data().recipient_ids.includes(recipient_id)) {
-        batch.update(snapshot.ref, { recipient_ids: FieldValue.arrayRemove(recipient_id) });
-      }
-    }
-    return batch.commit();
-  });
+  const references = [owner_id, ...recipient_ids].map((memberId) =>
+    collections.deliveries.doc(getDeliveryId(video_id, memberId)),
+  );
+  const batch = firestore.batch();
+  for (const { exists, ref } of await firestore.getAll(...references, { fieldMask: [] })) {
+    if (exists) batch.update(ref, { recipient_ids: FieldValue.arrayRemove(recipient_id) });
+  }
+  await batch.commit();
 }
 
 /** One transaction, so that a resumed deletion never lowers `watched_count` twice. */
