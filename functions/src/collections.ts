@@ -1,4 +1,9 @@
-import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
+import type {
+  CollectionReference,
+  DocumentReference,
+  Firestore,
+  Transaction,
+} from 'firebase-admin/firestore';
 
 import type {
   Account,
@@ -32,6 +37,18 @@ export function getCollection<Data extends object>(
   path: string,
 ): CollectionReference<Data, Data> {
   return firestore.collection(path) as CollectionReference<Data, Data>;
+}
+
+type Snapshots<References extends DocumentReference[]> = {
+  [Index in keyof References]: Awaited<ReturnType<References[Index]['get']>>;
+};
+
+/** Reads documents of different types in one request. `getAll` types them all alike. */
+export function getSnapshots<References extends DocumentReference[]>(
+  transaction: Transaction,
+  ...references: References
+): Promise<Snapshots<References>> {
+  return transaction.getAll(...references) as Promise<Snapshots<References>>;
 }
 
 export function createCollections(firestore: Firestore): Collections {

@@ -1,6 +1,7 @@
 import { createRefusal } from '@domain/refusals';
 
 import { defineMemberCallable } from '../callable';
+import { getSnapshots } from '../collections';
 import { discardFiles, getMediaFileRef, removeDiscardedFiles } from './media-files';
 import { parseUploadTarget } from './upload-target';
 
@@ -10,10 +11,11 @@ export const deleteUpload = defineMemberCallable(
     const { videoId } = parseUploadTarget(member, key);
 
     const discardedFiles = await context.firestore.runTransaction(async (transaction) => {
-      const [videoSnapshot, fileSnapshot] = await Promise.all([
-        transaction.get(context.collections.videos.doc(videoId)),
-        transaction.get(getMediaFileRef(context, key)),
-      ]);
+      const [videoSnapshot, fileSnapshot] = await getSnapshots(
+        transaction,
+        context.collections.videos.doc(videoId),
+        getMediaFileRef(context, key),
+      );
       const file = fileSnapshot.data();
       if (!file || file.status === 'discarded') return [];
       if (videoSnapshot.data()?.sent_at !== null) throw createRefusal('notAllowed');

@@ -6,6 +6,7 @@ import { createRefusal, Refusal, type FixedReason } from '@domain/refusals';
 import type { VideoKind } from '@domain/videos';
 
 import { defineMemberCallable } from '../callable';
+import { getSnapshots } from '../collections';
 import type { ServerContext } from '../server-context';
 import { assertOwnVideo } from '../videos/own-video';
 import { addMediaFile, discardFiles, getMediaFileRef, removeDiscardedFiles } from './media-files';
@@ -29,10 +30,11 @@ function claimVideo(
 ): Promise<Video | null> {
   const videoRef = context.collections.videos.doc(identity.videoId);
   return context.firestore.runTransaction(async (transaction) => {
-    const [videoSnapshot, sourceSnapshot] = await Promise.all([
-      transaction.get(videoRef),
-      transaction.get(getMediaFileRef(context, getSourceKey(identity))),
-    ]);
+    const [videoSnapshot, sourceSnapshot] = await getSnapshots(
+      transaction,
+      videoRef,
+      getMediaFileRef(context, getSourceKey(identity)),
+    );
     const video = videoSnapshot.data();
     assertOwnVideo(video, identity.ownerId);
     if (hasFinalResult(video)) return video;
@@ -73,10 +75,11 @@ async function commitResult(
 ): Promise<Video | undefined> {
   const videoRef = context.collections.videos.doc(identity.videoId);
   const { video, discardedFiles } = await context.firestore.runTransaction(async (transaction) => {
-    const [videoSnapshot, sourceSnapshot] = await Promise.all([
-      transaction.get(videoRef),
-      transaction.get(getMediaFileRef(context, getSourceKey(identity))),
-    ]);
+    const [videoSnapshot, sourceSnapshot] = await getSnapshots(
+      transaction,
+      videoRef,
+      getMediaFileRef(context, getSourceKey(identity)),
+    );
     const storedVideo = videoSnapshot.data();
     if (storedVideo?.status !== 'processing') return { video: storedVideo, discardedFiles: [] };
 

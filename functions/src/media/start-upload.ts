@@ -2,6 +2,7 @@ import type { CallableResponse } from '@domain/callables';
 import { assertFileSize, createRefusal } from '@domain/refusals';
 
 import { defineMemberCallable } from '../callable';
+import { getSnapshots } from '../collections';
 import { enforceRateLimit } from '../rate-limits/rate-limiter';
 import type { ServerContext } from '../server-context';
 import { assertOwnVideo, ensureVideo } from '../videos/own-video';
@@ -52,10 +53,11 @@ function recordUpload(
   sizeBytes: number,
 ): Promise<MediaFile> {
   return context.firestore.runTransaction(async (transaction) => {
-    const [videoSnapshot, fileSnapshot] = await Promise.all([
-      transaction.get(context.collections.videos.doc(videoId)),
-      transaction.get(getMediaFileRef(context, key)),
-    ]);
+    const [videoSnapshot, fileSnapshot] = await getSnapshots(
+      transaction,
+      context.collections.videos.doc(videoId),
+      getMediaFileRef(context, key),
+    );
     const video = videoSnapshot.data();
     assertOwnVideo(video, ownerId);
     if (video.sent_at !== null) throw createRefusal('notAllowed');

@@ -7,6 +7,7 @@ import type { PushPayload } from '@domain/push';
 import { createRefusal } from '@domain/refusals';
 
 import { defineMemberCallable } from '../callable';
+import { getSnapshots } from '../collections';
 import { getReachableMemberIds } from '../members/reachable-members';
 import { sendPushes } from '../push/send-pushes';
 import { enforceRateLimit } from '../rate-limits/rate-limiter';
@@ -45,10 +46,9 @@ async function deliverMessage(
   const conversationId = getConversationId(sender.id, recipientId);
   const conversationReference = context.collections.conversations.doc(conversationId);
   const messageReference = context.collections.getMessages(conversationId).doc(messageId);
-  const [conversation, earlierMessage, cancellation, reachableIds] = await Promise.all([
-    transaction.get(conversationReference),
-    transaction.get(messageReference),
-    transaction.get(getCancellationReference(context, sender.id, messageId)),
+  const cancellationReference = getCancellationReference(context, sender.id, messageId);
+  const [[conversation, earlierMessage, cancellation], reachableIds] = await Promise.all([
+    getSnapshots(transaction, conversationReference, messageReference, cancellationReference),
     getReachableMemberIds(context, sender.id, [recipientId], transaction),
   ]);
   if (earlierMessage.data()?.sender_id === sender.id) {

@@ -1,6 +1,7 @@
 import { createRefusal } from '@domain/refusals';
 
 import { defineMemberCallable } from '../callable';
+import { getSnapshots } from '../collections';
 import { discardFiles, removeDiscardedFiles } from '../media/media-files';
 import { prepareVideoErasure } from './erase-video';
 import { assertOwnVideo, assertVideoReady } from './own-video';
@@ -12,10 +13,11 @@ export const setProfileVideo = defineMemberCallable(
   async (context, member, { videoId }) => {
     const { videos, members } = context.collections;
     const discardedFiles = await context.firestore.runTransaction(async (transaction) => {
-      const [videoSnapshot, memberSnapshot] = await Promise.all([
-        transaction.get(videos.doc(videoId)),
-        transaction.get(members.doc(member.id)),
-      ]);
+      const [videoSnapshot, memberSnapshot] = await getSnapshots(
+        transaction,
+        videos.doc(videoId),
+        members.doc(member.id),
+      );
       const video = videoSnapshot.data();
       assertOwnVideo(video, member.id);
       if (video.kind === 'profile' && video.sent_at !== null) return [];
