@@ -5,10 +5,14 @@ import { OutboxEventNotices } from '@/components/outbox-event-notices';
 import { VideoCacheSync } from '@/features/inbox/video-cache-sync';
 import { PushCoordinator } from '@/features/push/push-coordinator';
 import { useAccountSession } from '@/hooks/use-account-session';
+import { useDirectoryPrefetch } from '@/hooks/use-member-search';
+
+import { LostReplyRecovery } from './lost-reply-recovery';
 
 /** What runs, whichever screen is open, while an active member is signed in. */
 export function MemberBackgroundWork(): ReactNode {
   const { outbox } = useAccountSession();
+  useDirectoryPrefetch();
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (appState) => {
@@ -22,6 +26,7 @@ export function MemberBackgroundWork(): ReactNode {
   return (
     <>
       <OutboxEventNotices />
+      <LostReplyRecovery />
       <PushCoordinator />
       <VideoCacheSync />
     </>
