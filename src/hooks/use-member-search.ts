@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import type { Member } from '@domain/documents';
 import { getSearchWords } from '@domain/search-terms';
 
@@ -20,6 +22,13 @@ function useDirectory(searchWords: string[] | null): LiveList<Member> {
     searchWords && createDirectoryQuery(collections, searchWords),
     { pageSize: MEMBER_PAGE_SIZE, isPersisted: searchWords?.length === 0 },
   );
+}
+
+/** Loads the directory's first page if none is stored, so that recipients can be picked offline. */
+export function useDirectoryPrefetch(): void {
+  const [isStored, setIsStored] = useState(false);
+  const { items } = useDirectory(isStored ? null : []);
+  if (items && !isStored) setIsStored(true);
 }
 
 function getSearchResults(

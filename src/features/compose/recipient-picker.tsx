@@ -12,6 +12,7 @@ import { ScreenHeader } from '@/components/screen-header';
 import { ScreenModal } from '@/components/screen-modal';
 import { SCREEN_MARGIN, SPACING } from '@/constants/layout';
 import { useCurrentMember } from '@/hooks/use-current-member';
+import { useOfflineReason } from '@/hooks/use-offline-reason';
 import { getErrorMessage } from '@/utils/error-message';
 
 import { useAddOrganization } from './use-add-organization';
@@ -27,6 +28,7 @@ interface RecipientPickerProps {
 export function RecipientPicker({ visible, selection, onClose }: RecipientPickerProps): ReactNode {
   const member = useCurrentMember();
   const addOrganization = useAddOrganization(selection.add);
+  const offlineReason = useOfflineReason();
   const selectedCount = selection.ids.length;
   const errorMessage =
     selection.limitMessage ?? (addOrganization.error && getErrorMessage(addOrganization.error));
@@ -65,6 +67,7 @@ export function RecipientPicker({ visible, selection, onClose }: RecipientPicker
                   subtitle={member.organization ?? undefined}
                   role="checkbox"
                   checked={isOrganizationSelected}
+                  disabledReason={isOrganizationSelected ? undefined : offlineReason}
                   loading={addOrganization.isPending}
                   trailing={
                     !addOrganization.isPending && (

@@ -11,6 +11,7 @@ import {
 } from '../../../tests/support/capture-steps';
 import { addTestCleanup } from '../../../tests/support/cleanup';
 import { pressButton } from '../../../tests/support/form-actions';
+import { readStoredQueries } from '../../../tests/support/inbox-steps';
 import { readMember } from '../../../tests/support/stored-documents';
 import { createTestOrganization } from '../../../tests/support/test-organization';
 import { createTestMember, sendTestVideo, testContext } from '../../../tests/support/test-server';
@@ -129,6 +130,27 @@ describe('Everyone in my organization', () => {
 
     expect(await screen.findByText(/^Nobody else in your organization/)).toBeOnTheScreen();
   });
+
+  test('is disabled offline, with the reason', async () => {
+    const { device } = await openCompose({ member: (await createTestOrganization()).admin });
+    device.setAirplaneMode(true);
+
+    await pressButton('Add recipients');
+
+    const name = 'Everyone in my organization, Needs a connection';
+    expect(await screen.findByRole('checkbox', { name })).toBeDisabled();
+  });
+});
+
+test('the picker lists members offline although it was never opened online', async () => {
+  await createTestMember();
+  const { device } = await openCompose();
+  await waitFor(() => expect(readStoredQueries(device)).toMatch('["list","directory",[]]'));
+  device.setAirplaneMode(true);
+
+  await pressButton('Add recipients');
+
+  expect(await screen.findAllByRole('checkbox')).not.toHaveLength(0);
 });
 
 describe('a reply', () => {
