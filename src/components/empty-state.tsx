@@ -34,7 +34,7 @@ export function EmptyState({
         {title}
       </AppText>
       {message ? (
-        <AppText variant="subhead" color="textSecondary" centered>
+        <AppText variant="subhead" color="textSecondary" centered style={styles.message}>
           {message}
         </AppText>
       ) : null}
@@ -60,5 +60,6 @@ const styles = StyleSheet.create({
     marginBottom: SPACING.md,
     borderRadius: RADII.pill,
   },
+  message: { maxWidth: 296 },
   action: { marginTop: SPACING.lg },
 });
