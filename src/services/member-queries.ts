@@ -21,3 +21,11 @@ export function createDirectoryQuery(
     ...searchWords.map((word) => where(new FieldPath('search_terms', word), '==', true)),
   );
 }
+
+/** Every member of an organization, including deactivated ones. */
+export function createRosterQuery(
+  { members }: Collections,
+  organizationId: string | null,
+): Query<Member> {
+  return query(members, where('organization_id', '==', organizationId), orderBy('sort_name'));
+}

@@ -1,4 +1,3 @@
-import { orderBy, query, where } from 'firebase/firestore';
 import { useEffect, useState } from 'react';
 
 import type { Invite } from '@domain/documents';
@@ -9,6 +8,7 @@ import { useCurrentMember } from '@/hooks/use-current-member';
 import { useLiveList } from '@/hooks/use-live-list';
 import { useIsOnline } from '@/hooks/use-network-state';
 import { useServices } from '@/hooks/use-services';
+import { createInviteHistoryQuery, createOpenInvitesQuery } from '@/services/invite-queries';
 
 interface Invites {
   /** Undefined while loading. */
@@ -20,24 +20,19 @@ interface Invites {
 
 /** The member's own invites, without the codes that they issued as an organization's admin. */
 export function useInvites(): Invites {
-  const { invites } = useServices().backend.collections;
+  const { collections } = useServices().backend;
   const memberId = useCurrentMember().id;
   const isOnline = useIsOnline();
   const [openedAtMs] = useState(Date.now);
 
-  const ownInvites = query(
-    invites,
-    where('issued_by', '==', memberId),
-    where('organization_id', '==', null),
-  );
   // An open invite can be older than the first page of the history, so it has its own query.
   const open = useLiveList(
     ['openInvites', memberId],
-    query(ownInvites, where('status', '==', 'open')),
+    createOpenInvitesQuery(collections, memberId),
   );
   const history = useLiveList(
     ['invites', memberId],
-    query(ownInvites, orderBy('created_at', 'desc')),
+    createInviteHistoryQuery(collections, memberId),
   );
 
   // The server frees the allowance of expired codes when asked.

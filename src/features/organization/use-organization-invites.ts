@@ -1,4 +1,3 @@
-import { orderBy, query, where } from 'firebase/firestore';
 import { useState } from 'react';
 
 import type { Invite } from '@domain/documents';
@@ -8,22 +7,16 @@ import { MAX_ORGANIZATION_INVITE_BATCH_SIZE } from '@domain/limits';
 import { useCurrentMember } from '@/hooks/use-current-member';
 import { useLiveList, type LiveList } from '@/hooks/use-live-list';
 import { useServices } from '@/hooks/use-services';
+import { createOrganizationInvitesQuery } from '@/services/invite-queries';
 
 /** The organization's open codes, newest first. */
 export function useOrganizationInvites(): LiveList<Invite> {
-  const { invites } = useServices().backend.collections;
+  const { collections } = useServices().backend;
   const organizationId = useCurrentMember().organization_id;
   const [openedAtMs] = useState(Date.now);
   const list = useLiveList(
     ['organizationInvites', organizationId],
-    query(
-      invites,
-      where('organization_id', '==', organizationId),
-      where('status', '==', 'open'),
-      // A code that makes its user an admin must not end up in a shared list.
-      where('role', '==', 'member'),
-      orderBy('expires_at', 'desc'),
-    ),
+    createOrganizationInvitesQuery(collections, organizationId),
     { pageSize: MAX_ORGANIZATION_INVITE_BATCH_SIZE },
   );
   return { ...list, items: list.items?.filter((invite) => isInviteOpen(invite, openedAtMs)) };
