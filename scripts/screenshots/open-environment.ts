@@ -6,7 +6,7 @@ import { addCleanup } from '../lib/run-script';
 import { readSeed, startSeededEnvironment } from '../lib/seeded-environment';
 import type { ScenarioEnvironment } from './run-scenario';
 
-/** Uses the environment of `npm run dev` if it is running, and otherwise starts one. */
+/** Uses the seeded environment that runs at the port offset, or starts one. */
 export async function openScenarioEnvironment(): Promise<ScenarioEnvironment> {
   const addresses = readDevAddresses();
   const browser = await launchChromium();

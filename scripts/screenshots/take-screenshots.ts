@@ -13,6 +13,7 @@ import type { Scenario } from './scenario';
 const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios');
 const OUTPUT_DIRECTORY = path.join(BUILD_DIRECTORY, 'screenshots');
 const MAX_ERROR_LENGTH = 800;
+const DEFAULT_PORT_OFFSET = '40';
 
 interface ScenarioGroup {
   feature: string;
@@ -65,6 +66,8 @@ async function runGroup(environment: ScenarioEnvironment, group: ScenarioGroup):
 }
 
 runScript(async () => {
+  // A fresh seed on other ports: changes made in `npm run dev` would show in the pictures.
+  process.env.BRIEFCAST_PORT_OFFSET ??= DEFAULT_PORT_OFFSET;
   const { values, positionals: filters } = parseArgs({
     options: { readme: { type: 'boolean' } },
     allowPositionals: true,
