@@ -8,6 +8,7 @@ import { readDevAddresses } from '../../dev/addresses';
 import { createEmulatorBackend } from '../../dev/emulator-backend';
 import type { DevUser } from '../../dev/server/member-factory';
 import { addTestCleanup } from './cleanup';
+import { enableStreamRecovery } from './stream-recovery';
 
 export async function closeBackend({ firestore }: Backend): Promise<void> {
   await terminate(firestore);
@@ -22,6 +23,7 @@ export async function createTestBackend(user?: DevUser): Promise<Backend> {
     crypto.randomUUID(),
   );
   addTestCleanup(() => closeBackend(backend));
+  enableStreamRecovery(() => backend.firestore);
   if (user) await signInWithEmailAndPassword(backend.auth, user.email, user.password);
   return backend;
 }

@@ -19,6 +19,7 @@ import { getSamplePath } from '../../dev/samples/sample-path';
 import { addFileCleanup, addTestCleanup } from './cleanup';
 import { createFakePickers, type FakePickers } from './fake-pickers';
 import { createMemoryStorage, type MemoryStorage } from './memory-storage';
+import { enableStreamRecovery } from './stream-recovery';
 import { closeBackend } from './test-backend';
 
 /** A phone. Its storage, files and settings outlast a restart of the app. */
@@ -99,6 +100,10 @@ export function createTestDevice({ isWifi = false } = {}): TestDevice {
   };
 
   addTestCleanup(() => stopProcess(device.services));
+  enableStreamRecovery(() => {
+    const { airplaneMode, backend } = device.services;
+    return airplaneMode.isEnabled() ? null : backend.firestore;
+  });
   addFileCleanup(() => rm(directory, { recursive: true, force: true, maxRetries: 3 }));
   return device;
 }
