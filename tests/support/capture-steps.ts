@@ -35,13 +35,19 @@ export async function openRecorder({
 }
 
 /** Starts a recording and lets `durationMs` of it pass without waiting. */
-export async function startRecording({ device }: RenderedApp, durationMs: number): Promise<void> {
+export async function startRecording(
+  { device }: Pick<RenderedApp, 'device'>,
+  durationMs: number,
+): Promise<void> {
   await pressButton('Start recording');
   await screen.findByRole('button', { name: 'Stop recording' });
   device.camera.advanceRecording(durationMs);
 }
 
-export async function recordClip(app: RenderedApp, durationMs = 3_000): Promise<void> {
+export async function recordClip(
+  app: Pick<RenderedApp, 'device'>,
+  durationMs = 3_000,
+): Promise<void> {
   await startRecording(app, durationMs);
   await pressButton('Stop recording');
 }

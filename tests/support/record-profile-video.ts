@@ -1,12 +1,9 @@
+import { recordClip } from './capture-steps';
 import { pressButton } from './form-actions';
 import type { TestDevice } from './test-device';
-import { waitUntil } from './wait-until';
 
 /** Records and accepts a take on the open Recorder in profile mode. */
-export async function recordProfileVideo({ camera }: TestDevice): Promise<void> {
-  await pressButton('Start recording');
-  await waitUntil(() => camera.isRecording());
-  camera.advanceRecording(3000);
-  await pressButton('Stop recording');
+export async function recordProfileVideo(device: TestDevice): Promise<void> {
+  await recordClip({ device });
   await pressButton('Use video');
 }
