@@ -18,6 +18,7 @@ const SERVER_ONLY_PATHS = [
   'reports/owner_first',
   'rate_limits/first',
   'media_files/first',
+  'video_manifests/first',
   'accounts/owner/cancelled_messages/first',
 ];
 
