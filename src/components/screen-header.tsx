@@ -77,7 +77,9 @@ export function ScreenHeader({
         </AppText>
       ) : null}
       <View style={[styles.side, styles.actions, isTitleCentered && styles.centeringEnd]}>
-        {actions}
+        <View style={[styles.side, styles.actions, isTitleCentered && styles.centeringActions]}>
+          {actions}
+        </View>
       </View>
     </View>
   );
@@ -103,7 +105,9 @@ const styles = StyleSheet.create({
     flexBasis: SIDE_WIDTH,
     minWidth: MIN_TOUCH_TARGET,
   },
-  centeringEnd: { flexGrow: 1, flexShrink: 0, minWidth: SIDE_WIDTH },
+  centeringEnd: { flexGrow: 1, flexShrink: 0 },
+  // A minimum on the growing view itself would not raise the size that it grows from.
+  centeringActions: { minWidth: SIDE_WIDTH },
   actions: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
 });

@@ -33,7 +33,7 @@ export function Snackbar({ message, tone = 'success', action, onHide }: Snackbar
       entering={FadeInDown.duration(180)}
       style={[styles.snackbar, { backgroundColor: colors.snackbar }, !action && styles.inert]}
     >
-      <Icon size={18} color={iconColor} />
+      <Icon size={18} color={iconColor} style={styles.icon} />
       <AppText variant="subhead" weight="medium" color="onAccent" style={styles.message}>
         {message}
       </AppText>
@@ -68,6 +68,7 @@ const styles = StyleSheet.create({
     boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)',
   },
   inert: { pointerEvents: 'none' },
+  icon: { flexShrink: 0 },
   message: { flexShrink: 1, paddingVertical: SPACING.md },
   action: { minHeight: MIN_TOUCH_TARGET, justifyContent: 'center', paddingStart: SPACING.sm },
   actionLabel: { textDecorationLine: 'underline' },
