@@ -32,7 +32,8 @@ export const VIDEO_PAGE_STYLES = `
 main { display: flex; flex-direction: column; align-items: center; gap: 20px; padding: 0 16px 48px }
 .player { position: relative; flex: none; width: min(100%, 62svh * var(--aspect-ratio));
   aspect-ratio: var(--aspect-ratio); overflow: hidden; border-radius: 22px; background: #1c1c1e }
-video { position: absolute; width: 100%; height: 100% }
+video { position: absolute; width: 100%; height: 100%; object-fit: cover }
+video:fullscreen { object-fit: contain }
 button { position: absolute; inset: 0; border: 0; border-radius: inherit; background: none;
   color: #fff; font: inherit; cursor: pointer }
 button .icon { width: 76px; height: 76px; padding: 19px; border-radius: 50%; fill: currentColor;
@@ -44,6 +45,7 @@ article { display: flex; flex-direction: column; gap: 16px; width: 100%; max-wid
 h1 { font-size: 1.625rem; line-height: 1.2; letter-spacing: -.02em }
 h2 { margin: 8px 4px 0; color: var(--secondary); font-size: .8125rem; font-weight: 600 }
 .owner { display: flex; align-items: center; gap: 12px }
+time { white-space: nowrap }
 .owner b { font-weight: 600 }
 .avatar { display: grid; flex: none; place-items: center; width: 44px; height: 44px;
   border-radius: 50%; background: var(--avatar); color: #fff; font-size: 17px; font-weight: 600 }
