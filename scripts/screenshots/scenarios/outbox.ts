@@ -38,7 +38,7 @@ export const scenarios: Scenario[] = [
       await launchBlockedSender(context, '/conversations/');
       await page.getByPlaceholder('Message').fill('Can you look at the floor plan?');
       await pressButton(page, 'Send');
-      await page.getByText('Couldn’t send').waitFor();
+      await page.getByText('This can’t be delivered.').waitFor();
       await setAirplaneMode(true);
       await page.getByPlaceholder('Message').fill('I’ll be there at three.');
       await pressButton(page, 'Send');
