@@ -1,20 +1,15 @@
 import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
-import { randomInt } from 'node:crypto';
 
 import type { Delivery, ShareLink, Video } from '@domain/documents';
 import { getDeliveryId } from '@domain/ids';
 import { DAY_MS, SHARE_TOKEN_LENGTH } from '@domain/limits';
 import type { ExpiryDays } from '@domain/share-links';
 
+import { generateRandomString } from '../random-string';
 import type { DatabaseContext } from '../server-context';
 import { getManifestRef } from '../videos/video-manifest';
 
 const TOKEN_ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789';
-
-function generateToken(): string {
-  const pickCharacter = (): string => TOKEN_ALPHABET.charAt(randomInt(TOKEN_ALPHABET.length));
-  return Array.from({ length: SHARE_TOKEN_LENGTH }, pickCharacter).join('');
-}
 
 export function getExpiryTimeMs(context: DatabaseContext, expiryDays: ExpiryDays): number | null {
   return expiryDays === null ? null : context.getTimeMs() + expiryDays * DAY_MS;
@@ -39,7 +34,7 @@ export function writeShareLink(
   video: Video,
   expiryDays: ExpiryDays,
 ): string {
-  const token = generateToken();
+  const token = generateRandomString(TOKEN_ALPHABET, SHARE_TOKEN_LENGTH);
   transaction.create(context.collections.shareLinks.doc(token), {
     token,
     video_id: video.id,
