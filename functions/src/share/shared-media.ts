@@ -1,6 +1,6 @@
 import contentDisposition from 'content-disposition';
 
-import { DOCUMENT_MIME_TYPES } from '@domain/attachments';
+import { getDocumentExtension } from '@domain/attachments';
 import type { FileAttachment } from '@domain/documents';
 
 import type { ReadUrlOptions } from '../media/media-store';
@@ -26,7 +26,7 @@ function formatDownloadDisposition(name: string, extension: string | undefined):
 function describeAttachment({ type, media_key, mime, file_name }: FileAttachment): SharedMedia {
   const media = { key: media_key, contentType: mime };
   if (type === 'image') return media;
-  const extension = Object.entries(DOCUMENT_MIME_TYPES).find(([, value]) => value === mime)?.[0];
+  const extension = getDocumentExtension(mime);
   return { ...media, contentDisposition: formatDownloadDisposition(file_name, extension) };
 }
 
