@@ -2,7 +2,7 @@ import { FirebaseError } from 'firebase/app';
 
 import { Refusal } from '@domain/refusals';
 
-import { ConnectionError } from '@/services/connection-error';
+import { ConnectionError, UNREACHABLE_MESSAGE } from '@/services/connection-error';
 
 /** Text for the member. An exception's own message is shown only if it is a Refusal. */
 export function getErrorMessage(error: unknown): string {
@@ -13,7 +13,7 @@ export function getErrorMessage(error: unknown): string {
     return 'You’re offline. Check your connection and try again.';
   }
   if (error instanceof FirebaseError) {
-    return 'Couldn’t reach Briefcast. Check your connection and try again.';
+    return UNREACHABLE_MESSAGE;
   }
   return 'Something went wrong. Try again.';
 }

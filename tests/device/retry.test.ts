@@ -1,6 +1,6 @@
 import { createRefusal, REFUSAL_MESSAGES } from '@domain/refusals';
 
-import { UNREACHABLE_MESSAGE } from '@/services/outbox/outbox-scheduler';
+import { UNREACHABLE_MESSAGE } from '@/services/connection-error';
 import { STALL_TIMEOUT_MS } from '@/services/stall-timeout';
 
 import {

@@ -3,6 +3,7 @@ import { Refusal } from '@domain/refusals';
 import { getRetryWaitMs } from '@domain/retry-policy';
 
 import type { AccountContext } from '../account-context';
+import { UNREACHABLE_MESSAGE } from '../connection-error';
 import { isPermanentRefusal } from './failure-kinds';
 import type { SendItem } from './item-sender';
 import { getUnblockedItems } from './outbox-order';
@@ -20,8 +21,6 @@ export interface OutboxScheduler {
   /** Starts a new series of attempts. */
   restart(localId: string): Promise<void>;
 }
-
-export const UNREACHABLE_MESSAGE = 'Couldn’t reach Briefcast. Check your connection and try again.';
 
 // A read mark or a discard has no Retry button, so it never fails: its wait stops growing at 256 s.
 const MAX_BACKGROUND_BACKOFF_STEP = 8;
